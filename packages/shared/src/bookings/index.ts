@@ -1,0 +1,3 @@
+export * from './booking.ts';
+export * from './price.ts';
+export * from './span.ts';

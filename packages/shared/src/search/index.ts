@@ -1,0 +1,2 @@
+export * from './createClientSearch.ts';
+export * from './kanaKey.ts';

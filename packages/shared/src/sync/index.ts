@@ -1,0 +1,3 @@
+export * from './merge.ts';
+export * from './page.ts';
+export * from './versions.ts';
