@@ -1,0 +1,34 @@
+import { Param, Query, StandardSchemaValidationPipe } from '@nestjs/common';
+import { idSchema, instantSchema, type RowIdentity } from '@tsuyanote/shared';
+
+import { Refusal } from './refusal.ts';
+
+export const schemaPipe = new StandardSchemaValidationPipe({
+  exceptionFactory: (issues) => {
+    const fields: Record<string, string> = {};
+    for (const { path, message } of issues) {
+      fields[String(path?.[0] ?? 'request')] ??= message;
+    }
+    return new Refusal('invalid_input', fields);
+  },
+});
+
+export function IdParam(name = 'id'): ParameterDecorator {
+  return Param(name, { schema: idSchema });
+}
+
+export function InstantQuery(name: string): ParameterDecorator {
+  return Query(name, { schema: instantSchema.optional() });
+}
+
+/** Gives a body the identity that the token and the address name. */
+export function claimRow<Body extends Partial<RowIdentity>>(
+  body: Body,
+  ownerId: string,
+  id: string,
+): Body & RowIdentity {
+  if ((body.ownerId ?? ownerId) !== ownerId) throw new Refusal('forbidden');
+  if ((body.id ?? id) !== id)
+    throw new Refusal('invalid_input', { id: 'bad_id' });
+  return { ...body, ownerId, id };
+}

@@ -1,0 +1,67 @@
+import {
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Post,
+  Query,
+  StreamableFile,
+  UploadedFile,
+  UseInterceptors,
+} from '@nestjs/common';
+import { FileInterceptor } from '@nestjs/platform-express';
+import {
+  PHOTO_LIMITS,
+  PHOTO_SIZES,
+  type MediaFile,
+  type PhotoSize,
+} from '@tsuyanote/shared';
+import { z } from 'zod';
+
+import { OwnerId } from '../auth/decorators/caller.decorator.ts';
+import { Refusal } from '../http/refusal.ts';
+import { IdParam } from '../http/validation.ts';
+import { MediaService } from './media.service.ts';
+
+const sizeSchema = z.enum(PHOTO_SIZES, 'bad_choice').default('full');
+const limits = {
+  fileSize: PHOTO_LIMITS.uploadBytes,
+  files: 1,
+  fields: 4,
+  fieldSize: 1024,
+};
+
+@Controller('media')
+export class MediaController {
+  constructor(private readonly media: MediaService) {}
+
+  @Post()
+  @UseInterceptors(FileInterceptor('file', { limits }))
+  add(
+    @OwnerId() ownerId: string,
+    @UploadedFile() file?: { buffer: Buffer },
+  ): Promise<MediaFile> {
+    if (!file) throw new Refusal('invalid_input', { file: 'required' });
+    return this.media.add(ownerId, file.buffer);
+  }
+
+  @Get(':fileId')
+  async read(
+    @OwnerId() ownerId: string,
+    @IdParam('fileId') fileId: string,
+    @Query('size', { schema: sizeSchema }) size: PhotoSize,
+  ): Promise<StreamableFile> {
+    return new StreamableFile(await this.media.read(ownerId, fileId, size), {
+      type: 'image/jpeg',
+    });
+  }
+
+  @Delete(':fileId')
+  @HttpCode(204)
+  remove(
+    @OwnerId() ownerId: string,
+    @IdParam('fileId') fileId: string,
+  ): Promise<void> {
+    return this.media.remove(ownerId, fileId);
+  }
+}

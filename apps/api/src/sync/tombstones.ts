@@ -1,0 +1,33 @@
+import type { RowRef } from '@tsuyanote/shared';
+import { and, eq } from 'drizzle-orm';
+
+import type { OwnerWrite } from '../database/owner-lock.ts';
+import { ownedRow } from '../database/queries.ts';
+import { tombstones } from '../database/salon.tables.ts';
+import { Refusal } from '../http/refusal.ts';
+
+// Keeps a statement under PostgreSQL's limit on parameters.
+const ROWS_PER_INSERT = 2000;
+
+export async function leaveTombstones(
+  { tx, ownerId, nextSyncedAt }: OwnerWrite,
+  rows: readonly RowRef[],
+): Promise<void> {
+  for (let from = 0; from < rows.length; from += ROWS_PER_INSERT) {
+    const batch = rows
+      .slice(from, from + ROWS_PER_INSERT)
+      .map(({ type, id }) => ({ ownerId, type, id, syncedAt: nextSyncedAt() }));
+    await tx.insert(tombstones).values(batch).onConflictDoNothing();
+  }
+}
+
+export async function refuseIfDeleted(
+  { tx, ownerId }: OwnerWrite,
+  { type, id }: RowRef,
+): Promise<void> {
+  const found = await tx.$count(
+    tombstones,
+    and(ownedRow(tombstones, ownerId, id), eq(tombstones.type, type)),
+  );
+  if (found) throw new Refusal('not_found');
+}
