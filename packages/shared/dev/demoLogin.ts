@@ -1,0 +1,4 @@
+export const DEMO_LOGIN = {
+  email: 'demo@tsuyanote.test',
+  password: 'glossy-almond',
+};
