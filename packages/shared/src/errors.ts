@@ -38,3 +38,13 @@ export type ApiErrorBody = {
     fields?: Record<string, string>;
   };
 };
+
+/** Maps each invalid field to the code of its first issue. */
+export function toFieldErrors(
+  issues: readonly { path?: readonly unknown[]; message: string }[],
+): Record<string, string> {
+  const fields: Record<string, string> = {};
+  for (const { path, message } of issues)
+    fields[String(path?.[0] ?? 'request')] ??= message;
+  return fields;
+}

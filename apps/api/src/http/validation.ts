@@ -1,16 +1,16 @@
 import { Param, Query, StandardSchemaValidationPipe } from '@nestjs/common';
-import { idSchema, instantSchema, type RowIdentity } from '@tsuyanote/shared';
+import {
+  idSchema,
+  instantSchema,
+  toFieldErrors,
+  type RowIdentity,
+} from '@tsuyanote/shared';
 
 import { Refusal } from './refusal.ts';
 
 export const schemaPipe = new StandardSchemaValidationPipe({
-  exceptionFactory: (issues) => {
-    const fields: Record<string, string> = {};
-    for (const { path, message } of issues) {
-      fields[String(path?.[0] ?? 'request')] ??= message;
-    }
-    return new Refusal('invalid_input', fields);
-  },
+  exceptionFactory: (issues) =>
+    new Refusal('invalid_input', toFieldErrors(issues)),
 });
 
 export function IdParam(name = 'id'): ParameterDecorator {

@@ -28,15 +28,13 @@ export class MediaService {
     const { renditions, width, height } = await renderJpeg(upload);
     const id = randomUUID();
     await this.lock.write(ownerId, ({ tx }) =>
-      tx
-        .insert(mediaFiles)
-        .values({
-          ownerId,
-          id,
-          width,
-          height,
-          createdAt: toInstant(Date.now()),
-        }),
+      tx.insert(mediaFiles).values({
+        ownerId,
+        id,
+        width,
+        height,
+        createdAt: toInstant(Date.now()),
+      }),
     );
     await this.lock.write(ownerId, () =>
       this.store.save(ownerId, id, renditions),

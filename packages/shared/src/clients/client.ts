@@ -4,7 +4,9 @@ import { atMost, storableText, type RowIdentity } from '../fields.ts';
 import { EARLIEST_BIRTH_YEAR, TEXT_LIMITS } from '../limits.ts';
 import { toKanaKey } from '../search/kanaKey.ts';
 import { fillChangedAt, versionShape } from '../sync/versions.ts';
-import { isRealBirthday } from './birthday.ts';
+import { validateBirthday } from './birthday.ts';
+import { phoneSchema } from './phone.ts';
+import { readingSchema } from './reading.ts';
 
 /** Fields that change together, under the key that dates them. */
 export const CLIENT_GROUPS = {
@@ -28,21 +30,18 @@ export const clientFieldsSchema = z
       .trim()
       .min(1, 'required')
       .check(atMost(TEXT_LIMITS.name)),
-    kana: storableText
-      .trim()
-      .min(1, 'required')
-      .check(atMost(TEXT_LIMITS.kana)),
-    phone: storableText
-      .normalize('NFKC')
-      .trim()
-      .regex(/^[\d+\- ]*$/, 'bad_phone')
-      .check(atMost(TEXT_LIMITS.phone)),
+    kana: readingSchema,
+    phone: phoneSchema,
     birthYear: birthPart(EARLIEST_BIRTH_YEAR, 9999),
     birthMonth: birthPart(1, 12),
     birthDay: birthPart(1, 31),
     memo: storableText.check(atMost(TEXT_LIMITS.memo)),
   })
-  .refine(isRealBirthday, { error: 'bad_date', path: ['birthDay'] });
+  .superRefine((birthday, context) => {
+    const message = validateBirthday(birthday);
+    if (message)
+      context.addIssue({ code: 'custom', message, path: ['birthDay'] });
+  });
 
 export const clientBodySchema = clientFieldsSchema
   .safeExtend(versionShape(CLIENT_GROUPS))
