@@ -1,0 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStore } from './Services';
+
+export const asyncKeyValueStore: KeyValueStore = {
+  keys: () => AsyncStorage.getAllKeys(),
+  getMany: async (keys) =>
+    (await AsyncStorage.multiGet(keys)).map(([, value]) => value),
+  set: (key, value) => AsyncStorage.setItem(key, value),
+  removeMany: (keys) => AsyncStorage.multiRemove(keys),
+};

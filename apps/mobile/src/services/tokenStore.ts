@@ -1,0 +1,14 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { TokenStore } from './Services';
+
+const KEY = 'tsuyanote.token';
+
+export const secureTokenStore: TokenStore = {
+  read: () => SecureStore.getItemAsync(KEY),
+  write: (token) =>
+    SecureStore.setItemAsync(KEY, token, {
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    }),
+  clear: () => SecureStore.deleteItemAsync(KEY),
+};
