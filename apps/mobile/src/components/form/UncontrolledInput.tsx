@@ -1,0 +1,41 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+
+import { colors, spacing, typography } from '../../theme';
+
+export type UncontrolledInputProps = Omit<
+  TextInputProps,
+  'value' | 'maxLength' | 'style'
+> & { ref?: Ref<TextInput> };
+
+/** Omits `value` and `maxLength`, and reads `defaultValue` once: each breaks IME composition on iOS. */
+export function UncontrolledInput({
+  defaultValue,
+  ...input
+}: UncontrolledInputProps): ReactNode {
+  const [firstText] = useState(defaultValue);
+  return (
+    <TextInput
+      placeholderTextColor={colors.softInk}
+      cursorColor={colors.wine}
+      {...input}
+      defaultValue={firstText}
+      style={[styles.input, input.multiline && styles.tall]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    fontSize: typography.body.fontSize,
+    color: colors.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  tall: { minHeight: 120, maxHeight: 200, textAlignVertical: 'top' },
+});

@@ -1,0 +1,27 @@
+import { useQuery } from '@tanstack/react-query';
+
+import type { LocalStore } from '../offline/openLocalStore';
+import { useSession } from './AccountProvider';
+
+export const STORE_QUERY_KEY = 'store';
+
+export function useLocalStore(): LocalStore {
+  return useSession().store;
+}
+
+/** Runs `select` synchronously, and again after each store change. `key` must list its dependencies. */
+export function useStoreQuery<Data>(
+  key: readonly unknown[],
+  select: (store: LocalStore) => Data,
+): Data {
+  const store = useLocalStore();
+  // Wrapped in a tuple, because a query function must not return undefined.
+  const selectTuple = (): [Data] => [select(store)];
+  const { data } = useQuery({
+    queryKey: [STORE_QUERY_KEY, store.userId, ...key],
+    queryFn: selectTuple,
+    initialData: selectTuple,
+    staleTime: Infinity,
+  });
+  return data[0];
+}
