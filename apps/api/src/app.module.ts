@@ -1,8 +1,10 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { ConfigModule } from '@nestjs/config';
 
+import { AccountModule } from './account/account.module.ts';
 import { AuthModule } from './auth/auth.module.ts';
 import { BookingsModule } from './bookings/bookings.module.ts';
+import { CleanupModule } from './cleanup/cleanup.module.ts';
 import { ClientsModule } from './clients/clients.module.ts';
 import type { Settings } from './config/settings.ts';
 import { DatabaseModule } from './database/database.module.ts';
@@ -17,6 +19,8 @@ import { SyncModule } from './sync/sync.module.ts';
     DatabaseModule,
     HealthModule,
     AuthModule,
+    AccountModule,
+    CleanupModule,
     ProfileModule,
     ClientsModule,
     BookingsModule,

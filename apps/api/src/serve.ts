@@ -8,8 +8,10 @@ import { pino, type Logger } from 'pino';
 
 import { AppModule } from './app.module.ts';
 import type { Settings } from './config/settings.ts';
+import { Database } from './database/database.ts';
 import { applyMigrations } from './database/migrations.ts';
 import { ErrorReplyFilter } from './http/error-reply.filter.ts';
+import { createNestLogger } from './http/nest-logger.ts';
 import { logRequests } from './http/request-log.ts';
 import { SERVER_TIME_HEADER, stampServerTime } from './http/server-time.ts';
 import { schemaPipe } from './http/validation.ts';
@@ -25,7 +27,7 @@ export async function serve(
     AppModule.with(settings),
     {
       bodyParser: false,
-      logger: false,
+      logger: createNestLogger(log),
       abortOnError: false,
     },
   );
@@ -39,7 +41,7 @@ export async function serve(
   });
   app.useBodyParser('json', { limit: MAX_JSON_BYTES });
   app.useGlobalPipes(schemaPipe);
-  app.useGlobalFilters(new ErrorReplyFilter());
+  app.useGlobalFilters(new ErrorReplyFilter(app.get(Database)));
 
   await app.listen(settings.PORT, settings.HOST);
   log.info({ url: await app.getUrl() }, 'listening');

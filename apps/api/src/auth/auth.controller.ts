@@ -1,9 +1,13 @@
-import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import { Body, Controller, HttpCode, Ip, Post } from '@nestjs/common';
 import {
+  addressSchema,
+  resetSchema,
   signInSchema,
   signUpSchema,
   verifySchema,
+  type AddressRequest,
   type Grant,
+  type ResetRequest,
   type SignInRequest,
   type SignUpRequest,
   type VerifyRequest,
@@ -11,6 +15,7 @@ import {
 
 import { SignInId } from './decorators/caller.decorator.ts';
 import { Public } from './decorators/public.decorator.ts';
+import { PasswordResetService } from './password-reset.service.ts';
 import { SignInService } from './sign-in.service.ts';
 import { SignUpService } from './sign-up.service.ts';
 import { TokensService } from './tokens.service.ts';
@@ -18,6 +23,7 @@ import { TokensService } from './tokens.service.ts';
 @Controller('auth')
 export class AuthController {
   constructor(
+    private readonly passwordResets: PasswordResetService,
     private readonly signUps: SignUpService,
     private readonly signIns: SignInService,
     private readonly tokens: TokensService,
@@ -29,21 +35,53 @@ export class AuthController {
   signUp(
     @Body({ schema: signUpSchema }) body: SignUpRequest,
   ): Promise<{ signupId: string }> {
-    return this.signUps.begin(body);
+    return this.signUps.startSignUp(body);
   }
 
   @Public()
   @Post('verify')
   @HttpCode(200)
-  verify(@Body({ schema: verifySchema }) body: VerifyRequest): Promise<Grant> {
-    return this.signUps.verify(body);
+  verifySignUp(
+    @Body({ schema: verifySchema }) body: VerifyRequest,
+  ): Promise<Grant> {
+    return this.signUps.verifySignUp(body);
   }
 
   @Public()
   @Post('login')
   @HttpCode(200)
-  signIn(@Body({ schema: signInSchema }) body: SignInRequest): Promise<Grant> {
-    return this.signIns.signIn(body);
+  signIn(
+    @Body({ schema: signInSchema }) body: SignInRequest,
+    @Ip() ip: string,
+  ): Promise<Grant> {
+    return this.signIns.signIn(body, ip);
+  }
+
+  @Public()
+  @Post('resend')
+  @HttpCode(202)
+  resendCode(
+    @Body({ schema: addressSchema }) body: AddressRequest,
+  ): Promise<void> {
+    return this.signUps.resendCode(body.email);
+  }
+
+  @Public()
+  @Post('reset/request')
+  @HttpCode(202)
+  requestReset(
+    @Body({ schema: addressSchema }) body: AddressRequest,
+  ): Promise<void> {
+    return this.passwordResets.requestReset(body.email);
+  }
+
+  @Public()
+  @Post('reset/confirm')
+  @HttpCode(200)
+  confirmReset(
+    @Body({ schema: resetSchema }) body: ResetRequest,
+  ): Promise<Grant> {
+    return this.passwordResets.confirmReset(body);
   }
 
   @Post('logout')

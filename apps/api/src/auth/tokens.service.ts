@@ -3,15 +3,15 @@ import { JwtService } from '@nestjs/jwt';
 import { toInstant, type Grant } from '@tsuyanote/shared';
 import { eq } from 'drizzle-orm';
 
-import { signIns } from '../database/account.tables.ts';
+import { deletedUsers, signIns } from '../database/account.tables.ts';
 import { Database, type Queryable } from '../database/database.ts';
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import type { Caller } from './decorators/caller.decorator.ts';
 
 export type TokenClaims = { sub: string; sid: string };
 
 const HOUR_MS = 3_600_000;
-const IDLE_LIMIT_MS = 90 * 24 * HOUR_MS;
+export const IDLE_LIMIT_MS = 90 * 24 * HOUR_MS;
 
 /** A token names a stored sign-in, so it can be ended at any time. */
 @Injectable()
@@ -32,16 +32,21 @@ export class TokensService {
     };
   }
 
-  async identify({ sid }: TokenClaims): Promise<Caller> {
+  async authenticateClaims({ sub, sid }: TokenClaims): Promise<Caller> {
     const { orm } = this.database;
     const [signIn] = await orm
       .select()
       .from(signIns)
       .where(eq(signIns.id, sid));
-    const idleMs = signIn
-      ? Date.now() - Date.parse(signIn.lastUsedAt)
-      : Infinity;
-    if (idleMs > IDLE_LIMIT_MS) throw new Refusal('unauthorized');
+    if (!signIn) {
+      const deletedCount = await orm.$count(
+        deletedUsers,
+        eq(deletedUsers.id, sub),
+      );
+      throw new ApiError(deletedCount > 0 ? 'account_deleted' : 'unauthorized');
+    }
+    const idleMs = Date.now() - Date.parse(signIn.lastUsedAt);
+    if (idleMs > IDLE_LIMIT_MS) throw new ApiError('unauthorized');
     if (idleMs > HOUR_MS) {
       await orm
         .update(signIns)

@@ -4,7 +4,7 @@ import { BOOKING_GROUPS, mergeNewer, type Booking } from '@tsuyanote/shared';
 import { OwnerLock } from '../database/owner-lock.ts';
 import { ownedRow, sentColumns } from '../database/queries.ts';
 import { bookings, clients } from '../database/salon.tables.ts';
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import { refuseIfDeleted } from '../sync/tombstones.ts';
 
 @Injectable()
@@ -30,7 +30,7 @@ export class BookingsService {
           clients,
           ownedRow(clients, ownerId, merged.clientId),
         );
-        if (parents === 0) throw new Refusal('not_found');
+        if (parents === 0) throw new ApiError('not_found');
       }
 
       const row = { ...merged, syncedAt: nextSyncedAt() };

@@ -9,7 +9,13 @@ const settingsSchema = z.object({
     .regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// address'),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address'),
   MEDIA_DIR: z.string().min(1, 'is missing'),
-  JWT_SECRET: z.string().min(32, 'must have 32 characters or more'),
+  JWT_SECRET: z
+    .string()
+    .min(32, 'must have 32 characters or more')
+    .refine(
+      (secret) => new Set(secret).size >= 10,
+      'must be random, with 10 or more distinct characters',
+    ),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   ALLOWED_ORIGINS: z

@@ -1,5 +1,15 @@
 import { CALENDAR_VIEWS, LOCALES } from '@tsuyanote/shared';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { instant } from './instant.ts';
 
@@ -14,6 +24,7 @@ export const users = pgTable('users', {
   syncedAt: instant().notNull(),
   /** The newest `syncedAt` of any row of hers. */
   lastSyncedAt: instant().notNull(),
+  isDeleting: boolean().notNull().default(false),
 });
 
 export const signIns = pgTable(
@@ -28,12 +39,31 @@ export const signIns = pgTable(
   (table) => [index('sign_ins_by_user').on(table.userId)],
 );
 
-export const pendingSignUps = pgTable('pending_sign_ups', {
-  email: text().primaryKey(),
-  id: uuid().notNull(),
-  passwordHash: text().notNull(),
-  locale: text({ enum: LOCALES }).notNull(),
-  codeHash: text().notNull(),
-  tries: integer().notNull(),
-  expiresAt: instant().notNull(),
+/** Lets a deleted account's tokens get `account_deleted` instead of `unauthorized`. */
+export const deletedUsers = pgTable('deleted_users', {
+  id: uuid().primaryKey(),
+});
+
+export type CodePurpose = 'signup' | 'reset';
+
+export const verificationCodes = pgTable(
+  'verification_codes',
+  {
+    email: text().notNull(),
+    purpose: text().$type<CodePurpose>().notNull(),
+    locale: text({ enum: LOCALES }).notNull(),
+    /** The pending account of a `signup` code. */
+    signUp: jsonb().$type<{ id: string; passwordHash: string }>(),
+    codeHash: text().notNull(),
+    attemptCount: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.email, table.purpose] })],
+);
+
+/** rate-limiter-flexible requires these columns, in this order. */
+export const rateLimits = pgTable('rate_limits', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
 });

@@ -5,7 +5,7 @@ import {
   type NodePgDatabase,
   type NodePgQueryResultHKT,
 } from 'drizzle-orm/node-postgres';
-import type { PgDatabase } from 'drizzle-orm/pg-core';
+import type { PgDatabase, PgTransactionConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 
 import type { Settings } from '../config/settings.ts';
@@ -13,16 +13,40 @@ import type { Settings } from '../config/settings.ts';
 /** The pool or a transaction. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+const CONNECTION_TIMEOUT_MS = 5000;
+
 @Injectable()
 export class Database implements OnApplicationShutdown {
   readonly pool: pg.Pool;
   readonly orm: NodePgDatabase;
 
   constructor(config: ConfigService<Settings, true>) {
-    this.pool = new pg.Pool({ connectionString: config.get('DATABASE_URL') });
-    // The pool replaces an idle connection that breaks; unheard, it would end the process.
+    this.pool = new pg.Pool({
+      connectionString: config.get('DATABASE_URL'),
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+    });
+    // The pool replaces broken connections, but an unhandled `error` event would crash the process.
     this.pool.on('error', () => undefined);
+    this.pool.on('connect', (connection) =>
+      connection.on('error', () => undefined),
+    );
     this.orm = drizzle(this.pool, { casing: 'snake_case' });
+  }
+
+  async runTransaction<Result>(
+    task: (tx: Queryable) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ): Promise<Result> {
+    return this.orm.transaction(task, config);
+  }
+
+  async isReachable(): Promise<boolean> {
+    const probe = { text: 'select 1', query_timeout: CONNECTION_TIMEOUT_MS };
+    return this.pool.query(probe).then(
+      () => true,
+      () => false,
+    );
   }
 
   onApplicationShutdown(): Promise<void> {

@@ -10,7 +10,12 @@ const migrationsFolder = fileURLToPath(
 
 export async function applyMigrations(connectionString: string): Promise<void> {
   const connection = new pg.Client({ connectionString });
-  await connection.connect();
+  await connection.connect().catch((cause: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to DATABASE_URL: ${cause.message || cause.code}.`,
+      { cause },
+    );
+  });
   try {
     // Servers that start together take turns; the lock ends with the connection.
     await connection.query(

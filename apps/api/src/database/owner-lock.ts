@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { toInstant } from '@tsuyanote/shared';
 import { eq } from 'drizzle-orm';
 
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import { users } from './account.tables.ts';
 import { Database, type Queryable } from './database.ts';
 
@@ -24,11 +24,15 @@ export class OwnerLock {
   ): Promise<Result> {
     return this.database.orm.transaction(async (tx) => {
       const [owner] = await tx
-        .select({ lastSyncedAt: users.lastSyncedAt })
+        .select({
+          lastSyncedAt: users.lastSyncedAt,
+          isDeleting: users.isDeleting,
+        })
         .from(users)
         .where(eq(users.id, ownerId))
         .for('no key update');
-      if (!owner) throw new Refusal('account_deleted');
+      if (!owner) throw new ApiError('account_deleted');
+      if (owner.isDeleting) throw new ApiError('account_deleting');
 
       let { lastSyncedAt } = owner;
       const nextSyncedAt = (): string => {

@@ -6,11 +6,11 @@ import {
   type RowIdentity,
 } from '@tsuyanote/shared';
 
-import { Refusal } from './refusal.ts';
+import { ApiError } from './api-error.ts';
 
 export const schemaPipe = new StandardSchemaValidationPipe({
   exceptionFactory: (issues) =>
-    new Refusal('invalid_input', toFieldErrors(issues)),
+    new ApiError('invalid_input', toFieldErrors(issues)),
 });
 
 export function IdParam(name = 'id'): ParameterDecorator {
@@ -27,8 +27,8 @@ export function claimRow<Body extends Partial<RowIdentity>>(
   ownerId: string,
   id: string,
 ): Body & RowIdentity {
-  if ((body.ownerId ?? ownerId) !== ownerId) throw new Refusal('forbidden');
+  if ((body.ownerId ?? ownerId) !== ownerId) throw new ApiError('forbidden');
   if ((body.id ?? id) !== id)
-    throw new Refusal('invalid_input', { id: 'bad_id' });
+    throw new ApiError('invalid_input', { id: 'bad_id' });
   return { ...body, ownerId, id };
 }

@@ -1,5 +1,6 @@
-export type Letter = { subject: string; text: string };
+export type MailMessage = { subject: string; text: string };
 
 export abstract class Mailer {
-  abstract send(address: string, letter: Letter): Promise<void>;
+  /** Rejects with the `unavailable` API error if the message was not accepted. */
+  abstract sendMessage(recipient: string, message: MailMessage): Promise<void>;
 }

@@ -1,7 +1,14 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  readFile,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import type { PhotoSize } from '@tsuyanote/shared';
 
@@ -10,11 +17,20 @@ import type { MediaStore, Renditions } from './media-store.ts';
 
 /** The thumbnail is written last and removed first, so it vouches for both files. */
 @Injectable()
-export class DiskMediaStore implements MediaStore {
+export class DiskMediaStore implements MediaStore, OnModuleInit {
   private readonly root: string;
 
   constructor(config: ConfigService<Settings, true>) {
     this.root = config.get('MEDIA_DIR');
+  }
+
+  async onModuleInit(): Promise<void> {
+    try {
+      await mkdir(this.root, { recursive: true, mode: 0o700 });
+      await access(this.root, constants.W_OK);
+    } catch (cause) {
+      throw new Error(`MEDIA_DIR ${this.root} is not writable.`, { cause });
+    }
   }
 
   async save(
@@ -44,6 +60,10 @@ export class DiskMediaStore implements MediaStore {
   async remove(ownerId: string, fileId: string): Promise<void> {
     await rm(this.pathOf(ownerId, fileId, 'thumb'), { force: true });
     await rm(this.pathOf(ownerId, fileId, 'full'), { force: true });
+  }
+
+  async removeOwner(ownerId: string): Promise<void> {
+    await rm(join(this.root, ownerId), { recursive: true, force: true });
   }
 
   private pathOf(ownerId: string, fileId: string, size: PhotoSize): string {

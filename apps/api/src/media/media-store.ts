@@ -16,4 +16,5 @@ export abstract class MediaStore {
     size: PhotoSize,
   ): Promise<Buffer | null>;
   abstract remove(ownerId: string, fileId: string): Promise<void>;
+  abstract removeOwner(ownerId: string): Promise<void>;
 }

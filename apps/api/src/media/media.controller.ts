@@ -19,7 +19,7 @@ import {
 import { z } from 'zod';
 
 import { OwnerId } from '../auth/decorators/caller.decorator.ts';
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import { IdParam } from '../http/validation.ts';
 import { MediaService } from './media.service.ts';
 
@@ -41,7 +41,7 @@ export class MediaController {
     @OwnerId() ownerId: string,
     @UploadedFile() file?: { buffer: Buffer },
   ): Promise<MediaFile> {
-    if (!file) throw new Refusal('invalid_input', { file: 'required' });
+    if (!file) throw new ApiError('invalid_input', { file: 'required' });
     return this.media.add(ownerId, file.buffer);
   }
 

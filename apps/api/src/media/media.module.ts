@@ -8,6 +8,6 @@ import { MediaService } from './media.service.ts';
 @Module({
   controllers: [MediaController],
   providers: [MediaService, { provide: MediaStore, useClass: DiskMediaStore }],
-  exports: [MediaService],
+  exports: [MediaService, MediaStore],
 })
 export class MediaModule {}

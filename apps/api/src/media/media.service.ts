@@ -12,7 +12,7 @@ import { and, eq, inArray, notExists } from 'drizzle-orm';
 import { OwnerLock, type OwnerWrite } from '../database/owner-lock.ts';
 import { ownedRow } from '../database/queries.ts';
 import { mediaFiles, photos } from '../database/salon.tables.ts';
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import { MediaStore } from './media-store.ts';
 import { renderJpeg } from './render-jpeg.ts';
 
@@ -48,7 +48,7 @@ export class MediaService {
     size: PhotoSize,
   ): Promise<Buffer> {
     const jpeg = await this.store.read(ownerId, fileId, size);
-    if (!jpeg) throw new Refusal('not_found');
+    if (!jpeg) throw new ApiError('not_found');
     return jpeg;
   }
 
@@ -76,7 +76,7 @@ export class MediaService {
         photos,
         and(eq(photos.ownerId, ownerId), eq(photos.fileId, fileId)),
       );
-      if (uses > 0) throw new Refusal('file_in_use');
+      if (uses > 0) throw new ApiError('file_in_use');
       await this.erase(write, [fileId]);
     });
   }

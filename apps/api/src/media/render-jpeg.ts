@@ -1,10 +1,16 @@
 import { PHOTO_LIMITS } from '@tsuyanote/shared';
+import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import type { Renditions } from './media-store.ts';
 
 const THUMB_EDGE_PX = 480;
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+
+// Decoding one progressive 25-megapixel JPEG takes up to 150 MB.
+const limitDecodes = pLimit(1);
+sharp.cache(false);
 
 export type RenderedPhoto = {
   renditions: Renditions;
@@ -19,27 +25,32 @@ function shrink(jpeg: Buffer, longEdge: number): Sharp {
     .jpeg({ quality: PHOTO_LIMITS.jpegQuality * 100 });
 }
 
-/** Encodes an upload afresh, which turns it upright and drops its EXIF and GPS. */
+async function encodeRenditions(upload: Buffer): Promise<RenderedPhoto> {
+  const { data: full, info } = await shrink(
+    upload,
+    PHOTO_LIMITS.longEdgePx,
+  ).toBuffer({ resolveWithObject: true });
+  const thumb = await shrink(full, THUMB_EDGE_PX).toBuffer();
+  return {
+    renditions: { full, thumb },
+    width: info.width,
+    height: info.height,
+  };
+}
+
+/** Re-encodes `upload`, which applies its orientation and removes EXIF and GPS data. */
 export async function renderJpeg(upload: Buffer): Promise<RenderedPhoto> {
+  // Checked first, so that no other decoder ever parses an upload.
+  if (!upload.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE))
+    throw new ApiError('invalid_image');
   try {
-    const { format, width, height } = await sharp(upload, {
+    const { width, height } = await sharp(upload, {
       limitInputPixels: false,
     }).metadata();
-    if (format !== 'jpeg') throw new Refusal('invalid_image');
     if (width * height > PHOTO_LIMITS.uploadPixels)
-      throw new Refusal('too_large');
-
-    const { data: full, info } = await shrink(
-      upload,
-      PHOTO_LIMITS.longEdgePx,
-    ).toBuffer({ resolveWithObject: true });
-    const thumb = await shrink(full, THUMB_EDGE_PX).toBuffer();
-    return {
-      renditions: { full, thumb },
-      width: info.width,
-      height: info.height,
-    };
+      throw new ApiError('too_large');
+    return await limitDecodes(() => encodeRenditions(upload));
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('invalid_image');
+    throw error instanceof ApiError ? error : new ApiError('invalid_image');
   }
 }

@@ -5,7 +5,7 @@ import { and, eq, or } from 'drizzle-orm';
 import { OwnerLock, type OwnerWrite } from '../database/owner-lock.ts';
 import { ownedRow, sentColumns } from '../database/queries.ts';
 import { bookings, photos } from '../database/salon.tables.ts';
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import { MediaService } from '../media/media.service.ts';
 import { leaveTombstones, refuseIfDeleted } from '../sync/tombstones.ts';
 
@@ -57,11 +57,11 @@ export class PhotosService {
       bookings,
       ownedRow(bookings, ownerId, bookingId),
     );
-    if (parents === 0) throw new Refusal('not_found');
+    if (parents === 0) throw new ApiError('not_found');
     const file = await this.media.describe(write, incoming.fileId);
-    if (!file) throw new Refusal('file_missing');
+    if (!file) throw new ApiError('file_missing');
     if (occupant && occupant.updatedAt >= updatedAt)
-      throw new Refusal('superseded');
+      throw new ApiError('superseded');
 
     if (rivals.length > 0) await tx.delete(photos).where(sameRowOrSlot);
     if (occupant)

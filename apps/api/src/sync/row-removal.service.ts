@@ -5,7 +5,7 @@ import { and, eq } from 'drizzle-orm';
 import { OwnerLock, type OwnerWrite } from '../database/owner-lock.ts';
 import { ownedRow } from '../database/queries.ts';
 import { bookings, clients, photos } from '../database/salon.tables.ts';
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import { MediaService } from '../media/media.service.ts';
 import { leaveTombstones } from './tombstones.ts';
 
@@ -73,7 +73,7 @@ export class RowRemovalService {
     const removed = await this.lock.write(ownerId, async (write) => {
       const doomed = await rowAndDescendants(write, row);
       if (at && doomed.some(({ updatedAt }) => updatedAt > at))
-        throw new Refusal('changed_since');
+        throw new ApiError('changed_since');
 
       const table = TABLES[row.type];
       await write.tx.delete(table).where(ownedRow(table, ownerId, row.id));

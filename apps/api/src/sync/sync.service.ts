@@ -12,7 +12,7 @@ import {
   photos,
   tombstones,
 } from '../database/salon.tables.ts';
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 import { profileColumns } from '../profile/profile.columns.ts';
 
 const SYNCED_TABLES = [clients, bookings, photos, tombstones];
@@ -55,7 +55,7 @@ async function readPage(
     })
     .from(users)
     .where(eq(users.id, ownerId));
-  if (!owner) throw new Refusal('account_deleted');
+  if (!owner) throw new ApiError('account_deleted');
   if (owner.lastSyncedAt <= since) {
     return {
       clients: [],

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { OwnerWrite } from '../database/owner-lock.ts';
 import { ownedRow } from '../database/queries.ts';
 import { tombstones } from '../database/salon.tables.ts';
-import { Refusal } from '../http/refusal.ts';
+import { ApiError } from '../http/api-error.ts';
 
 // Keeps a statement under PostgreSQL's limit on parameters.
 const ROWS_PER_INSERT = 2000;
@@ -29,5 +29,5 @@ export async function refuseIfDeleted(
     tombstones,
     and(ownedRow(tombstones, ownerId, id), eq(tombstones.type, type)),
   );
-  if (found) throw new Refusal('not_found');
+  if (found) throw new ApiError('not_found');
 }

@@ -13,6 +13,8 @@ export async function startMailbox() {
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    // The strict parser rejects consecutive dots even inside a quoted local part.
+    lenientAddressParsing: true,
     onMailFrom: (_from, _session, done) =>
       done(isRejecting ? new Error('Service unavailable') : null),
     async onData(stream, session, done) {

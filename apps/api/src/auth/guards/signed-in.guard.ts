@@ -6,7 +6,7 @@ import {
 import { Reflector } from '@nestjs/core';
 import { AuthGuard } from '@nestjs/passport';
 
-import { Refusal } from '../../http/refusal.ts';
+import { ApiError } from '../../http/api-error.ts';
 import { Public } from '../decorators/public.decorator.ts';
 
 @Injectable()
@@ -26,7 +26,7 @@ export class SignedInGuard extends AuthGuard('jwt') {
 
   handleRequest<User>(error: Error | null, user: User | false): User {
     if (error) throw error;
-    if (!user) throw new Refusal('unauthorized');
+    if (!user) throw new ApiError('unauthorized');
     return user;
   }
 }

@@ -21,6 +21,6 @@ export class BearerStrategy extends PassportStrategy(Strategy) {
   }
 
   validate(claims: TokenClaims): Promise<Caller> {
-    return this.tokens.identify(claims);
+    return this.tokens.authenticateClaims(claims);
   }
 }

@@ -1,11 +1,11 @@
-CREATE TABLE "pending_sign_ups" (
-	"email" text PRIMARY KEY NOT NULL,
-	"id" uuid NOT NULL,
-	"password_hash" text NOT NULL,
-	"locale" text NOT NULL,
-	"code_hash" text NOT NULL,
-	"tries" integer NOT NULL,
-	"expires_at" timestamp(3) with time zone NOT NULL
+CREATE TABLE "deleted_users" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "sign_ins" (
@@ -24,7 +24,19 @@ CREATE TABLE "users" (
 	"updated_at" timestamp(3) with time zone NOT NULL,
 	"synced_at" timestamp(3) with time zone NOT NULL,
 	"last_synced_at" timestamp(3) with time zone NOT NULL,
+	"is_deleting" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "verification_codes" (
+	"email" text NOT NULL,
+	"purpose" text NOT NULL,
+	"locale" text NOT NULL,
+	"sign_up" jsonb,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "verification_codes_email_purpose_pk" PRIMARY KEY("email","purpose")
 );
 --> statement-breakpoint
 CREATE TABLE "bookings" (

@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+
+import { AuthModule } from '../auth/auth.module.ts';
+import { MediaModule } from '../media/media.module.ts';
+import { AccountController } from './account.controller.ts';
+import { AccountService } from './account.service.ts';
+
+@Module({
+  imports: [AuthModule, MediaModule],
+  controllers: [AccountController],
+  providers: [AccountService],
+})
+export class AccountModule {}
