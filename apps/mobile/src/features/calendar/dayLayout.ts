@@ -83,11 +83,11 @@ function assignLanes(cluster: readonly Block[]): Block[] {
     ({ from }) =>
       cancelled.filter((other) => other.from <= from && from < other.to).length,
   );
-  const lanes = Math.max(
+  const laneCount = Math.max(
     laneEnds.length,
     ...concurrentCancelledCounts.map((count) => count + 1),
   );
-  return positioned.map((block) => ({ ...block, lanes }));
+  return positioned.map((block) => ({ ...block, laneCount }));
 }
 
 export function layOutDay(
