@@ -63,7 +63,8 @@ export const en: Translation<typeof ja> = {
     timeout: "The server didn't answer. Try again",
     server_error: 'The server had a problem. Try again',
     wrong_password: 'Wrong password or e-mail address',
-    invalid_code: 'The code is wrong or has expired',
+    invalid_code:
+      'The code is wrong or has expired. After 5 wrong tries, send a new one',
     too_many_tries: 'Too many tries. Wait a while and try again',
     wait: 'Too many tries. Try again in {{wait}}',
     invalid_input: 'What was entered was not accepted',

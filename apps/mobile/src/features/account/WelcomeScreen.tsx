@@ -22,7 +22,7 @@ export function WelcomeScreen(): ReactNode {
   const otherLocale = locale === 'ja' ? 'en' : 'ja';
   const switchLanguage = useAction(() => selectLocale(otherLocale));
 
-  const head = (
+  const header = (
     <Header>
       <View style={styles.language}>
         <HeaderButton
@@ -48,7 +48,7 @@ export function WelcomeScreen(): ReactNode {
   );
 
   return (
-    <Page header={head} headerScrolls>
+    <Page header={header} headerScrolls>
       <FailureNotice error={switchLanguage.error} />
       <UnsentWorkPanel />
       <SignInPanel />

@@ -72,7 +72,9 @@ export function BookingDetailScreen({ id }: Props): ReactNode {
             <Icon name="chevron-forward" size={16} />
           </Tappable>
           {pendingSync && <PendingSyncIcon />}
-          <StatusTag status={booking.status} />
+          <View role="status">
+            <StatusTag status={booking.status} />
+          </View>
         </Row>
         <MemoText text={client.memo} />
         <DetailRow label={t('booking.menu')} value={booking.menu} />

@@ -37,7 +37,7 @@ export function SettingsScreen(): ReactNode {
     if (await confirm(prompt)) router.navigate('/delete-account');
   };
 
-  const head = (
+  const header = (
     <>
       <Header>
         <HeaderTitle title={t('tabs.settings')} />
@@ -47,7 +47,7 @@ export function SettingsScreen(): ReactNode {
   );
 
   return (
-    <Page header={head}>
+    <Page header={header}>
       <Panel>
         <AppText role="heading" variant="label">
           {t('language.title')}
