@@ -238,7 +238,7 @@ export const ja = {
     offlineWaiting: 'オフラインです。{{count}}件の変更は接続後に送信します',
     storageFull: '端末の空き容量が足りず、同期できません',
     deleting: 'アカウントの削除が途中です。タップして完了してください',
-    failedBanner: '同期できなかった変更が{{count}}件あります',
+    failedBanner: '{{count}}件を同期できませんでした',
     unsent: '未送信',
     allSent: 'すべて送信済み',
     waiting: '{{count}}件が送信待ち',
@@ -247,7 +247,7 @@ export const ja = {
     firstOffline: '接続すると続きを読み込みます',
     goneMessage: '別の端末で削除された可能性があります',
     failed: '同期できなかった変更',
-    noneFailed: '同期できなかった変更はありません',
+    noneFailed: '該当する変更はありません',
     noneFailedMessage: '送れなかった内容は、破棄するまでここに残ります',
     put: {
       client: 'お客様の保存',

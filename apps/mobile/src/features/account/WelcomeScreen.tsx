@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Header } from '../../components/Header';
 import { HeaderButton } from '../../components/HeaderButton';
@@ -16,9 +16,13 @@ import { colors, spacing } from '../../theme';
 import { SignInPanel } from './SignInPanel';
 import { UnsentWorkPanel } from './UnsentWorkPanel';
 
+// Below this window height, the mark would push the sign-up button off screen.
+const MIN_HEIGHT_FOR_MARK = 700;
+
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { locale, selectLocale } = useLanguage();
+  const showsMark = useWindowDimensions().height >= MIN_HEIGHT_FOR_MARK;
   const otherLocale = locale === 'ja' ? 'en' : 'ja';
   const switchLanguage = useAction(() => selectLocale(otherLocale));
 
@@ -30,8 +34,8 @@ export function WelcomeScreen(): ReactNode {
           onPress={switchLanguage.run}
         />
       </View>
-      <View style={styles.brand}>
-        <BrandMark />
+      <View style={[styles.brand, showsMark && styles.padded]}>
+        {showsMark && <BrandMark />}
         <AppText
           role="heading"
           variant="wordmark"
@@ -63,5 +67,6 @@ export function WelcomeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   language: { alignSelf: 'flex-end' },
-  brand: { alignItems: 'center', paddingBottom: spacing.xl },
+  brand: { alignItems: 'center' },
+  padded: { paddingBottom: spacing.xl },
 });

@@ -10,7 +10,10 @@ import { STATUS_STYLES } from '../bookings/statusStyles';
 import { PendingSyncIcon } from '../sync/PendingSyncIcon';
 import type { Block } from './dayLayout';
 
-const LINE_MINUTES = 15;
+// The duration whose height fits one line of text.
+const DAY_LINE_MINUTES = 15;
+const WEEK_LINE_MINUTES = 22;
+
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: GRID_FONT_SCALE };
 
 // Uses a muted colour, because opacity would reduce the contrast below 4.5:1.
@@ -24,7 +27,7 @@ export function DayBlockContent({ block, time }: Props): ReactNode {
   const { t } = useTranslation();
   const { booking, clientName, pendingSync, laneCount } = block;
   const { tone, icon } = STATUS_STYLES[booking.status];
-  const lineCount = (block.to - block.from) / LINE_MINUTES;
+  const lineCount = (block.to - block.from) / DAY_LINE_MINUTES;
 
   const name = (
     <AppText
@@ -97,20 +100,25 @@ export function DayBlockContent({ block, time }: Props): ReactNode {
 export function WeekBlockContent({ block }: Props): ReactNode {
   const { tone, icon } = STATUS_STYLES[block.booking.status];
   const [surname] = block.clientName.split(/\s/);
-  const nameLineCount = Math.floor((block.to - block.from) / 22) - 1;
+  // One line is reserved for the icon.
+  const nameLineCount =
+    Math.floor((block.to - block.from) / WEEK_LINE_MINUTES) - 1;
+  const showsName = nameLineCount > 0 || block.laneCount === 1;
 
   return (
     <View style={[styles.compact, nameLineCount < 1 && styles.inline]}>
-      <AppText
-        variant="tag"
-        color={getTextColor(block)}
-        numberOfLines={Math.max(1, nameLineCount)}
-        ellipsizeMode="clip"
-        allowFontScaling={false}
-        style={styles.shrinkable}
-      >
-        {surname}
-      </AppText>
+      {showsName && (
+        <AppText
+          variant="tag"
+          color={getTextColor(block)}
+          numberOfLines={Math.max(1, nameLineCount)}
+          ellipsizeMode="clip"
+          allowFontScaling={false}
+          style={styles.shrinkable}
+        >
+          {surname}
+        </AppText>
+      )}
       <Row gap={0} style={styles.icons}>
         <Icon name={icon} size={12} color={tone.text} />
         {block.pendingSync && <PendingSyncIcon />}

@@ -1,8 +1,9 @@
 import { DEFAULT_HOURS, type Block } from './dayLayout';
 
-const LEAD_MINUTES = 45;
+const LEAD_MINUTES = 15;
+const RECENT_MINUTES = 120;
 
-/** Returns the current time during working hours, and otherwise the start of the first booking. */
+/** Returns a time shortly before now during working hours, and otherwise before the first booking. */
 export function getInitialScrollMinute(
   blocks: readonly Block[],
   nowMinute: number | null,
@@ -12,10 +13,15 @@ export function getInitialScrollMinute(
     nowMinute >= DEFAULT_HOURS.first * 60 &&
     nowMinute < DEFAULT_HOURS.last * 60;
   if (isWorking) {
-    const unfinished = blocks.filter(({ to }) => to > nowMinute);
-    const latest = unfinished.length > 0 ? unfinished : blocks.slice(-1);
+    const current = blocks.filter(
+      ({ from, to }) => to > nowMinute || from >= nowMinute - RECENT_MINUTES,
+    );
+    const visible = current.length > 0 ? current : blocks.slice(-1);
     return (
-      Math.min(nowMinute, ...latest.map(({ from }) => from)) - LEAD_MINUTES
+      Math.min(
+        nowMinute - (nowMinute % 60),
+        ...visible.map(({ from }) => from),
+      ) - LEAD_MINUTES
     );
   }
 
