@@ -1,0 +1,16 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+module.exports = {
+  // The first run compiles React Native.
+  testTimeout: 180_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/test/native'],
+    setupFiles: ['<rootDir>/test/native/support/nativeMocks.ts'],
+    // FlashList ships untranspiled ES modules.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@shopify|'),
+    ),
+  })),
+};
