@@ -22,6 +22,11 @@ import { OwnerId } from '../auth/decorators/caller.decorator.ts';
 import { ApiError } from '../http/api-error.ts';
 import { IdParam } from '../http/validation.ts';
 import { MediaService } from './media.service.ts';
+import {
+  readTempFile,
+  tempFileStorage,
+  type TempFile,
+} from './temp-file-storage.ts';
 
 const sizeSchema = z.enum(PHOTO_SIZES, 'bad_choice').default('full');
 const limits = {
@@ -36,13 +41,19 @@ export class MediaController {
   constructor(private readonly media: MediaService) {}
 
   @Post()
-  @UseInterceptors(FileInterceptor('file', { limits }))
-  add(
+  @UseInterceptors(
+    FileInterceptor('file', { limits, storage: tempFileStorage }),
+  )
+  async uploadFile(
     @OwnerId() ownerId: string,
-    @UploadedFile() file?: { buffer: Buffer },
+    @UploadedFile() file?: TempFile,
   ): Promise<MediaFile> {
     if (!file) throw new ApiError('invalid_input', { file: 'required' });
-    return this.media.add(ownerId, file.buffer);
+    try {
+      return await this.media.addFile(ownerId, () => readTempFile(file));
+    } finally {
+      await file.handle.close();
+    }
   }
 
   @Get(':fileId')

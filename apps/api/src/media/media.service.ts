@@ -8,6 +8,7 @@ import {
   type PhotoSize,
 } from '@tsuyanote/shared';
 import { and, eq, inArray, notExists } from 'drizzle-orm';
+import pLimit from 'p-limit';
 
 import { OwnerLock, type OwnerWrite } from '../database/owner-lock.ts';
 import { ownedRow } from '../database/queries.ts';
@@ -15,6 +16,9 @@ import { mediaFiles, photos } from '../database/salon.tables.ts';
 import { ApiError } from '../http/api-error.ts';
 import { MediaStore } from './media-store.ts';
 import { renderJpeg } from './render-jpeg.ts';
+
+// Decoding one progressive 25-megapixel JPEG takes up to 150 MB.
+const limitDecodes = pLimit(1);
 
 /** A file's row is written before it and deleted after it, so no file goes untracked. */
 @Injectable()
@@ -24,8 +28,13 @@ export class MediaService {
     private readonly store: MediaStore,
   ) {}
 
-  async add(ownerId: string, upload: Buffer): Promise<MediaFile> {
-    const { renditions, width, height } = await renderJpeg(upload);
+  async addFile(
+    ownerId: string,
+    readUpload: () => Promise<Buffer>,
+  ): Promise<MediaFile> {
+    const { renditions, width, height } = await limitDecodes(async () =>
+      renderJpeg(await readUpload()),
+    );
     const id = randomUUID();
     await this.lock.write(ownerId, ({ tx }) =>
       tx.insert(mediaFiles).values({

@@ -1,5 +1,4 @@
 import { PHOTO_LIMITS } from '@tsuyanote/shared';
-import pLimit from 'p-limit';
 import sharp, { type Sharp } from 'sharp';
 
 import { ApiError } from '../http/api-error.ts';
@@ -8,8 +7,7 @@ import type { Renditions } from './media-store.ts';
 const THUMB_EDGE_PX = 480;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
-// Decoding one progressive 25-megapixel JPEG takes up to 150 MB.
-const limitDecodes = pLimit(1);
+// No image is processed twice, so the cache would only hold memory.
 sharp.cache(false);
 
 export type RenderedPhoto = {
@@ -49,7 +47,7 @@ export async function renderJpeg(upload: Buffer): Promise<RenderedPhoto> {
     }).metadata();
     if (width * height > PHOTO_LIMITS.uploadPixels)
       throw new ApiError('too_large');
-    return await limitDecodes(() => encodeRenditions(upload));
+    return await encodeRenditions(upload);
   } catch (error) {
     throw error instanceof ApiError ? error : new ApiError('invalid_image');
   }
