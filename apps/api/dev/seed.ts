@@ -32,7 +32,7 @@ async function seedPhotos(
     : PHOTO_KINDS.slice(0, 1)) {
     const { fileId } = await app
       .get(MediaService)
-      .add(ownerId, await renderNailImage(designIndex, kind === 'result'));
+      .addFile(ownerId, () => renderNailImage(designIndex, kind === 'result'));
     await app.get(PhotosService).put({
       ownerId,
       id: randomUUID(),
@@ -68,8 +68,9 @@ export async function seedDemoSalon(app: INestApplication): Promise<void> {
     .returning();
 
   const { clients, bookings } = generateDemoSalon(id);
-  for (const client of clients) await app.get(ClientsService).put(client);
-  for (const booking of bookings) await app.get(BookingsService).put(booking);
+  for (const client of clients) await app.get(ClientsService).putClient(client);
+  for (const booking of bookings)
+    await app.get(BookingsService).putBooking(booking);
   await Promise.all(
     bookings
       .slice(36, 130)

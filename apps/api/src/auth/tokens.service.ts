@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { toInstant, type Grant } from '@tsuyanote/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { deletedUsers, signIns } from '../database/account.tables.ts';
+import { cachePerConnection } from '../database/cached-query.ts';
 import { Database, type Queryable } from '../database/database.ts';
 import { ApiError } from '../http/api-error.ts';
 import type { Caller } from './decorators/caller.decorator.ts';
@@ -12,6 +13,14 @@ export type TokenClaims = { sub: string; sid: string };
 
 const HOUR_MS = 3_600_000;
 export const IDLE_LIMIT_MS = 90 * 24 * HOUR_MS;
+
+const getSignInQuery = cachePerConnection((orm) =>
+  orm
+    .select()
+    .from(signIns)
+    .where(eq(signIns.id, sql.placeholder('sid')))
+    .prepare('select_sign_in'),
+);
 
 /** A token names a stored sign-in, so it can be ended at any time. */
 @Injectable()
@@ -34,10 +43,7 @@ export class TokensService {
 
   async authenticateClaims({ sub, sid }: TokenClaims): Promise<Caller> {
     const { orm } = this.database;
-    const [signIn] = await orm
-      .select()
-      .from(signIns)
-      .where(eq(signIns.id, sid));
+    const [signIn] = await getSignInQuery(orm).execute({ sid });
     if (!signIn) {
       const deletedCount = await orm.$count(
         deletedUsers,

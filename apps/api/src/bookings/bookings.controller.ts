@@ -23,7 +23,7 @@ export class BookingsController {
     @IdParam() id: string,
     @Body({ schema: bookingBodySchema }) body: BookingBody,
   ): Promise<Booking> {
-    return this.bookings.put(claimRow(body, ownerId, id));
+    return this.bookings.putBooking(claimRow(body, ownerId, id));
   }
 
   @Delete(':id')

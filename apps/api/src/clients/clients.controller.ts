@@ -23,7 +23,7 @@ export class ClientsController {
     @IdParam() id: string,
     @Body({ schema: clientBodySchema }) body: ClientBody,
   ): Promise<Client> {
-    return this.clients.put(claimRow(body, ownerId, id));
+    return this.clients.putClient(claimRow(body, ownerId, id));
   }
 
   @Delete(':id')

@@ -14,11 +14,16 @@ import type { Settings } from '../config/settings.ts';
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const ORM_CONFIG = { casing: 'snake_case' } as const;
 
 @Injectable()
 export class Database implements OnApplicationShutdown {
   readonly pool: pg.Pool;
   readonly orm: NodePgDatabase;
+  private readonly ormByConnection = new WeakMap<
+    pg.PoolClient,
+    NodePgDatabase
+  >();
 
   constructor(config: ConfigService<Settings, true>) {
     this.pool = new pg.Pool({
@@ -31,14 +36,24 @@ export class Database implements OnApplicationShutdown {
     this.pool.on('connect', (connection) =>
       connection.on('error', () => undefined),
     );
-    this.orm = drizzle(this.pool, { casing: 'snake_case' });
+    this.orm = drizzle(this.pool, ORM_CONFIG);
   }
 
+  /** `tx` is the same object for a given connection, so it can key `cachePerConnection`. */
   async runTransaction<Result>(
     task: (tx: Queryable) => Promise<Result>,
     config?: PgTransactionConfig,
   ): Promise<Result> {
-    return this.orm.transaction(task, config);
+    // Drizzle's own pool transaction leaks the connection if BEGIN fails.
+    const connection = await this.pool.connect();
+    const orm =
+      this.ormByConnection.get(connection) ?? drizzle(connection, ORM_CONFIG);
+    this.ormByConnection.set(connection, orm);
+    try {
+      return await orm.transaction(() => task(orm), config);
+    } finally {
+      connection.release();
+    }
   }
 
   async isReachable(): Promise<boolean> {

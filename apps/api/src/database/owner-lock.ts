@@ -1,17 +1,38 @@
 import { Injectable } from '@nestjs/common';
 import { toInstant } from '@tsuyanote/shared';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { ApiError } from '../http/api-error.ts';
 import { users } from './account.tables.ts';
+import { cachePerConnection } from './cached-query.ts';
 import { Database, type Queryable } from './database.ts';
 
 export type OwnerWrite = {
   tx: Queryable;
   ownerId: string;
-  /** A `syncedAt` for one changed row, later than all her others. */
+  /** Returns a `syncedAt` later than that of every other row of `ownerId`. */
   nextSyncedAt: () => string;
 };
+
+const getQueries = cachePerConnection((orm) => {
+  const isOwner = eq(users.id, sql.placeholder('ownerId'));
+  return {
+    lockOwner: orm
+      .select({
+        lastSyncedAt: users.lastSyncedAt,
+        isDeleting: users.isDeleting,
+      })
+      .from(users)
+      .where(isOwner)
+      .for('no key update')
+      .prepare('lock_owner'),
+    updateCursor: orm
+      .update(users)
+      .set({ lastSyncedAt: sql`${sql.placeholder('lastSyncedAt')}` })
+      .where(isOwner)
+      .prepare('update_cursor'),
+  };
+});
 
 /** One owner's writes commit in `syncedAt` order, so a cursor skips none. */
 @Injectable()
@@ -20,17 +41,11 @@ export class OwnerLock {
 
   write<Result>(
     ownerId: string,
-    work: (write: OwnerWrite) => Promise<Result>,
+    task: (write: OwnerWrite) => Promise<Result>,
   ): Promise<Result> {
-    return this.database.orm.transaction(async (tx) => {
-      const [owner] = await tx
-        .select({
-          lastSyncedAt: users.lastSyncedAt,
-          isDeleting: users.isDeleting,
-        })
-        .from(users)
-        .where(eq(users.id, ownerId))
-        .for('no key update');
+    return this.database.runTransaction(async (tx) => {
+      const { lockOwner, updateCursor } = getQueries(tx);
+      const [owner] = await lockOwner.execute({ ownerId });
       if (!owner) throw new ApiError('account_deleted');
       if (owner.isDeleting) throw new ApiError('account_deleting');
 
@@ -41,13 +56,10 @@ export class OwnerLock {
         );
         return lastSyncedAt;
       };
-      const result = await work({ tx, ownerId, nextSyncedAt });
+      const result = await task({ tx, ownerId, nextSyncedAt });
 
       if (lastSyncedAt !== owner.lastSyncedAt) {
-        await tx
-          .update(users)
-          .set({ lastSyncedAt })
-          .where(eq(users.id, ownerId));
+        await updateCursor.execute({ ownerId, lastSyncedAt });
       }
       return result;
     });

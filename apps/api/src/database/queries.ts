@@ -1,10 +1,16 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 export function ownedRow(
   table: { ownerId: PgColumn; id: PgColumn },
-  ownerId: string,
-  id: string,
+  ownerId: string | Placeholder,
+  id: string | Placeholder,
 ): SQL | undefined {
   return and(eq(table.ownerId, ownerId), eq(table.id, id));
 }

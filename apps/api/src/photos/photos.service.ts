@@ -7,7 +7,7 @@ import { ownedRow, sentColumns } from '../database/queries.ts';
 import { bookings, photos } from '../database/salon.tables.ts';
 import { ApiError } from '../http/api-error.ts';
 import { MediaService } from '../media/media.service.ts';
-import { leaveTombstones, refuseIfDeleted } from '../sync/tombstones.ts';
+import { leaveTombstones, assertNotDeleted } from '../sync/tombstones.ts';
 
 type Incoming = PhotoBody & RowIdentity;
 
@@ -52,7 +52,7 @@ export class PhotosService {
 
     if (stored && stored.updatedAt >= updatedAt)
       return { photo: stored, replaced: [] };
-    await refuseIfDeleted(write, { type: 'photo', id });
+    await assertNotDeleted(write, { type: 'photo', id });
     const parents = await tx.$count(
       bookings,
       ownedRow(bookings, ownerId, bookingId),

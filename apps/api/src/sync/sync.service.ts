@@ -110,7 +110,7 @@ export class SyncService {
   constructor(private readonly database: Database) {}
 
   pull(ownerId: string, since: string = toInstant(0)): Promise<SyncPage> {
-    return this.database.orm.transaction((tx) => readPage(tx, ownerId, since), {
+    return this.database.runTransaction((tx) => readPage(tx, ownerId, since), {
       isolationLevel: 'repeatable read',
       accessMode: 'read only',
     });

@@ -1,6 +1,7 @@
 import type { RowRef } from '@tsuyanote/shared';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import { cachePerConnection } from '../database/cached-query.ts';
 import type { OwnerWrite } from '../database/owner-lock.ts';
 import { ownedRow } from '../database/queries.ts';
 import { tombstones } from '../database/salon.tables.ts';
@@ -21,13 +22,23 @@ export async function leaveTombstones(
   }
 }
 
-export async function refuseIfDeleted(
+const getTombstoneQuery = cachePerConnection((orm) =>
+  orm
+    .select({ id: tombstones.id })
+    .from(tombstones)
+    .where(
+      and(
+        ownedRow(tombstones, sql.placeholder('ownerId'), sql.placeholder('id')),
+        eq(tombstones.type, sql.placeholder('type')),
+      ),
+    )
+    .prepare('select_tombstone'),
+);
+
+export async function assertNotDeleted(
   { tx, ownerId }: OwnerWrite,
   { type, id }: RowRef,
 ): Promise<void> {
-  const found = await tx.$count(
-    tombstones,
-    and(ownedRow(tombstones, ownerId, id), eq(tombstones.type, type)),
-  );
-  if (found) throw new ApiError('not_found');
+  const found = await getTombstoneQuery(tx).execute({ ownerId, type, id });
+  if (found.length > 0) throw new ApiError('not_found');
 }

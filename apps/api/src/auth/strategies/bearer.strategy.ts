@@ -1,3 +1,5 @@
+import { createSecretKey } from 'node:crypto';
+
 import { Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { PassportStrategy } from '@nestjs/passport';
@@ -15,7 +17,11 @@ export class BearerStrategy extends PassportStrategy(Strategy) {
   ) {
     super({
       jwtFromRequest: ExtractJwt.fromAuthHeaderAsBearerToken(),
-      secretOrKey: config.get<string>('JWT_SECRET'),
+      // jsonwebtoken parses a string key on every request. It accepts a KeyObject, which these types omit.
+      secretOrKey: createSecretKey(
+        config.get<string>('JWT_SECRET'),
+        'utf8',
+      ) as unknown as Buffer,
       algorithms: ['HS256'],
     });
   }
