@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
 
 import type { LocalStore } from '../offline/openLocalStore';
 import { useSession } from './AccountProvider';
@@ -24,4 +25,12 @@ export function useStoreQuery<Data>(
     staleTime: Infinity,
   });
   return data[0];
+}
+
+/** Like `useStoreQuery` for a primitive, without creating a query each time a list row is recycled. */
+export function useStoreValue<Value extends number | boolean | null>(
+  select: (store: LocalStore) => Value,
+): Value {
+  const store = useLocalStore();
+  return useSyncExternalStore(store.changed.subscribe, () => select(store));
 }

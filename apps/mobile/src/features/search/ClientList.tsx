@@ -8,6 +8,7 @@ import {
   type Section,
 } from '@tsuyanote/shared';
 import {
+  memo,
   useLayoutEffect,
   useMemo,
   useRef,
@@ -32,6 +33,9 @@ import {
 // FlashList computes a layout for every item, so results are passed a page at a time.
 const RESULTS_PER_PAGE = 40;
 
+// Every keystroke re-renders all mounted rows, so results keep few off screen.
+const RESULTS_DRAW_DISTANCE = 60;
+
 // FlashList would otherwise keep its offset when the results change.
 const NO_ANCHORING = { disabled: true };
 
@@ -42,7 +46,7 @@ type Props = {
   onPick: (clientId: string) => void;
 };
 
-export function ClientList({
+export const ClientList = memo(function ClientList({
   search,
   query,
   matches,
@@ -107,6 +111,7 @@ export function ClientList({
       <FlashList
         ref={list}
         data={items}
+        drawDistance={query ? RESULTS_DRAW_DISTANCE : undefined}
         renderItem={renderItem}
         getItemType={(item) => (isHeading(item) ? 'heading' : 'client')}
         stickyHeaderIndices={headingIndexes}
@@ -120,7 +125,7 @@ export function ClientList({
       {!query && <IndexRail onJump={scrollToSection} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row' },

@@ -4,14 +4,14 @@ import {
   type Searchable,
   type TextRun,
 } from '@tsuyanote/shared';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Tappable } from '../../components/Tappable';
 import { useFormats } from '../../i18n/useFormats';
-import { useStoreQuery } from '../../providers/localStore';
+import { useStoreValue } from '../../providers/localStore';
 import { useServices } from '../../providers/services';
 import { colors, radius, spacing, tones } from '../../theme';
 import { PendingSyncIcon } from '../sync/PendingSyncIcon';
@@ -35,7 +35,7 @@ type Props = {
   onPick: (clientId: string) => void;
 };
 
-export function ClientRow({
+export const ClientRow = memo(function ClientRow({
   client,
   highlight,
   showsPhone,
@@ -44,12 +44,11 @@ export function ClientRow({
   const { t } = useTranslation();
   const { now } = useServices();
   const formats = useFormats();
-  const { visitedAt, pendingSync } = useStoreQuery(
-    ['clientRow', client.id],
-    ({ view }) => ({
-      visitedAt: findLastVisit(view.listHistory(client.id), now()),
-      pendingSync: view.isPendingSync(client.id),
-    }),
+  const visitedAt = useStoreValue(({ view }) =>
+    findLastVisit(view.listHistory(client.id), now()),
+  );
+  const pendingSync = useStoreValue(({ view }) =>
+    view.isPendingSync(client.id),
   );
   const { name, reading } = highlight(client);
   const [initial] = client.name;
@@ -89,7 +88,7 @@ export function ClientRow({
       </View>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -26,8 +26,11 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 // UTC days keep the index valid after a time zone change.
 const toUtcDay = (ms: number): number => Math.floor(ms / DAY_MS);
 
-const compareByStart = (a: Booking, b: Booking): number =>
-  a.startAt + a.id < b.startAt + b.id ? -1 : 1;
+function compareByStart(a: Booking, b: Booking): number {
+  const isEarlier =
+    a.startAt === b.startAt ? a.id < b.id : a.startAt < b.startAt;
+  return isEarlier ? -1 : 1;
+}
 
 /** The read model: the replica with pending outbox entries applied. Orphaned rows are hidden. */
 export class ReadModel {
