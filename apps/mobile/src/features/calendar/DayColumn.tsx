@@ -58,9 +58,10 @@ export function DayColumn({
       style={[styles.column, view === 'week' && styles.divided]}
     >
       <FreeSlots view={view} {...hours} onPress={bookAt} />
-      {blocks.map((block) => (
+      {/* Index keys reuse the mounted blocks when `day` changes. */}
+      {blocks.map((block, index) => (
         <BookingBlock
-          key={block.booking.id}
+          key={index}
           view={view}
           block={block}
           top={getOffset(block.from)}

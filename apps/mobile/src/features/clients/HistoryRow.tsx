@@ -1,6 +1,6 @@
 import { PHOTO_KINDS, type Booking } from '@tsuyanote/shared';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -18,7 +18,7 @@ const MAX_THUMBNAIL_WIDTH = 72;
 
 type Props = { booking: Booking };
 
-export function HistoryRow({
+export const HistoryRow = memo(function HistoryRow({
   booking: { id, startAt, menu, status },
 }: Props): ReactNode {
   const formats = useFormats();
@@ -59,7 +59,7 @@ export function HistoryRow({
       </Panel>
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
