@@ -2,7 +2,7 @@ import { convertBatch } from './convertBatch.ts';
 import { sortIndexesByGojuon } from './gojuon.ts';
 import { JoinedText } from './JoinedText.ts';
 import { removeSpaces, toSpacedKey } from './kanaKey.ts';
-import { foldVariants, toLooseKey } from './looseKey.ts';
+import { foldVariants, NEEDS_FOLDING, toLooseKey } from './looseKey.ts';
 import { toNationalDigits } from './phoneDigits.ts';
 import { WordPrefixIndex } from './WordPrefixIndex.ts';
 
@@ -18,7 +18,8 @@ export type SearchIndex<Client = Searchable> = {
   clients: Client[];
   keys: JoinedText;
   keyWords: WordPrefixIndex;
-  looseWords: WordPrefixIndex;
+  /** The folded form of each reading that has variants. `keyWords` covers the others. */
+  foldedWords: WordPrefixIndex;
   /** The loose key of each single-word reading; empty for the other readings. */
   singleWordKeys: JoinedText;
   lowerCaseNames: JoinedText;
@@ -42,7 +43,12 @@ export function buildIndex<Client extends Searchable>(
 
   const clients = order.map((index) => unsorted[index]);
   const spacedKeys = order.map((index) => unsortedSpacedKeys[index]);
-  const looseKeys = convertBatch(spacedKeys, foldVariants);
+  const foldedKeys = convertBatch(
+    spacedKeys.map((key) => (NEEDS_FOLDING.test(key) ? key : '')),
+    foldVariants,
+  );
+  const toSingleWordKey = (key: string, index: number): string =>
+    key.includes(' ') ? '' : foldedKeys[index] || key;
   const names = clients.map(({ name }) => name);
   let phones: JoinedText | undefined;
 
@@ -50,10 +56,8 @@ export function buildIndex<Client extends Searchable>(
     clients,
     keys: new JoinedText(order.map((index) => unsortedKeys[index])),
     keyWords: new WordPrefixIndex(spacedKeys),
-    looseWords: new WordPrefixIndex(looseKeys),
-    singleWordKeys: new JoinedText(
-      looseKeys.map((key) => (key.includes(' ') ? '' : key)),
-    ),
+    foldedWords: new WordPrefixIndex(foldedKeys),
+    singleWordKeys: new JoinedText(spacedKeys.map(toSingleWordKey)),
     lowerCaseNames: new JoinedText(
       convertBatch(names, (name) => name.toLowerCase()),
     ),

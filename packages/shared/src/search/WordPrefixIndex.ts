@@ -20,6 +20,7 @@ function groupByInitial(
     readingIndex++
   ) {
     const reading = spacedReadings[readingIndex];
+    if (reading === '') continue;
     let start = 0;
     let wordIndex = 0;
     do {

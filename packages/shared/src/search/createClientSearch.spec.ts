@@ -101,3 +101,10 @@ test.each(['a', 'n', 'nna', 'さ ', 'oh'])(
     ).toEqual([]);
   },
 );
+
+test.each(['さ さ', 'きょ きょ'])(
+  'both terms of %j cannot match the same word',
+  (query) => {
+    expect(createSearch(['サトウ キョウコ']).find(query)).toEqual([]);
+  },
+);

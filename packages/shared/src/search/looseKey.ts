@@ -59,6 +59,9 @@ export function foldKana(katakana: string): string {
   );
 }
 
+/** Matches anything but a space or an ordinary large katakana, which `foldVariants` never changes. */
+export const NEEDS_FOLDING = /[^ アイウエオ-ヂツ-モヤユヨ-ロワン]/;
+
 /** Maps every spelling variant of `spacedKey` to one canonical form. */
 export function foldVariants(spacedKey: string): string {
   const expanded = expandMarks(foldLatin(foldSymbols(spacedKey)));

@@ -11,7 +11,8 @@ function forEachTermMatch(
   term: Term,
   onMatch: (clientIndex: number, wordIndex: number) => void,
 ): void {
-  index.looseWords.forEachMatch(term.phoneticPattern, onMatch);
+  index.keyWords.forEachMatch(term.phoneticPattern, onMatch);
+  index.foldedWords.forEachMatch(term.phoneticPattern, onMatch);
   index.looseNames.forEachOccurrence(term.text, (clientIndex) =>
     onMatch(clientIndex, ANY_WORD),
   );
@@ -25,7 +26,8 @@ function matchTerm(
   const matches: WordIndexByClient = new Map();
   const addMatch = (clientIndex: number, wordIndex: number): void => {
     if (candidates && !candidates.has(clientIndex)) return;
-    matches.set(clientIndex, matches.has(clientIndex) ? ANY_WORD : wordIndex);
+    const isSameWord = (matches.get(clientIndex) ?? wordIndex) === wordIndex;
+    matches.set(clientIndex, isSameWord ? wordIndex : ANY_WORD);
   };
   forEachTermMatch(index, term, addMatch);
   // A reading without spaces has no known word boundary, so the term may match anywhere.
