@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Switch, Text } from 'react-native';
 import { SafeAreaView, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -44,6 +44,9 @@ function withFakeBackend(
   return { ...services, ...createMemoryStores(), backend };
 }
 
+// Re-rendering ExpoRoot resets navigation.
+const MemoizedRoot = memo(Root);
+
 type Props = { services: Services };
 
 /** Renders the app on the fake backend, with a toolbar that shows codes and forces failures. */
@@ -59,7 +62,7 @@ export function FakeRoot({ services }: Props): ReactNode {
 
   return (
     <SafeAreaProvider>
-      <Root services={fakeServices} />
+      <MemoizedRoot services={fakeServices} />
       <SafeAreaView edges={['bottom']}>
         <Row style={{ padding: spacing.xs }}>
           <Switch
