@@ -30,6 +30,11 @@ test('case, width and surrounding spaces do not change the account', async () =>
   expect((await signIn('　Ｈａｎａ＠Example.TEST ')).body.userId).toBe(userId);
 });
 
+test('a password typed in full width is accepted', async () => {
+  const { email } = await signUp(api);
+  expect((await signIn(email, 'ｃｏｒｒｅｃｔ　ｈｏｒｓｅ')).status).toBe(200);
+});
+
 test('a wrong password and an unknown address get the same response', async () => {
   const { email } = await signUp(api);
   const response = await signIn(email, 'incorrect');

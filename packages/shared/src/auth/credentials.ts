@@ -19,7 +19,10 @@ function countUtf8Bytes(text: string): number {
   return new TextEncoder().encode(text).length;
 }
 
-export const newPasswordSchema = storableText
+/** NFKC makes a password typed in full width equal to its half-width form. */
+export const passwordSchema = storableText.normalize('NFKC');
+
+export const newPasswordSchema = passwordSchema
   .refine(
     (text) => countCodePoints(text) >= PASSWORD_LIMITS.leastCharacters,
     'password_short',

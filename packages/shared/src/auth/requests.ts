@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
-import { idSchema, storableText } from '../fields.ts';
+import { idSchema } from '../fields.ts';
 import { localeSchema } from '../profile.ts';
-import { codeSchema, emailSchema, newPasswordSchema } from './credentials.ts';
+import {
+  codeSchema,
+  emailSchema,
+  newPasswordSchema,
+  passwordSchema,
+} from './credentials.ts';
 
 export const signUpSchema = z.object({
   email: emailSchema,
@@ -18,7 +23,7 @@ export const verifySchema = z.object({
 
 export const signInSchema = z.object({
   email: emailSchema,
-  password: storableText.min(1, 'required'),
+  password: passwordSchema.min(1, 'required'),
 });
 
 export const addressSchema = z.object({ email: emailSchema });
