@@ -121,7 +121,7 @@ test.describe('account deletion', () => {
     const { client } = await account.addClientTree();
     const app = await launchSignedIn({ path: `/client/${client.id}` });
     await app.expectPhoto('result');
-    await account.request('delete', '/auth/account');
+    await account.sendRequest('delete', '/auth/account');
     await app.triggerSync();
     await app.expectButton('Sign in');
     expect(await listStoredKeys(app.page)).toEqual(['device/locale']);

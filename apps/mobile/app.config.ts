@@ -10,7 +10,7 @@ const STORAGE_LIMIT = {
   value: '512',
 } as const;
 
-export default function configure({ config }: ConfigContext): ExpoConfig {
+export default function buildConfig({ config }: ConfigContext): ExpoConfig {
   // English is the fallback for locales without their own permission strings.
   const ios = {
     ...config.ios,

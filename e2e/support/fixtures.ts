@@ -10,7 +10,7 @@ export const parseTokyoTime = (localTime) =>
   new Date(`${localTime}+09:00`).toISOString();
 
 /** The device clock in browser tests: a Thursday morning. */
-export const NOW = parseTokyoTime('2027-01-07T09:00');
+const NOW = parseTokyoTime('2027-01-07T09:00');
 
 export const test = base.extend({
   servers: [

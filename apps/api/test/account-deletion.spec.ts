@@ -55,9 +55,9 @@ test('nothing remains after each step fails once during concurrent writes', asyn
     await api.runSql(
       `create trigger fail_delete before delete on ${table} execute function raise_error()`,
     );
-    await account.request('delete', path).expect(500);
+    await account.sendRequest('delete', path).expect(500);
     await api.runSql(`drop trigger fail_delete on ${table}`);
-    await account.request('delete', path).expect(204);
+    await account.sendRequest('delete', path).expect(204);
   }
 
   await Promise.all(writers);
@@ -65,34 +65,34 @@ test('nothing remains after each step fails once during concurrent writes', asyn
 });
 
 test('the last step alone deletes everything', async () => {
-  await account.request('delete', '/auth/account').expect(204);
+  await account.sendRequest('delete', '/auth/account').expect(204);
   await expectOnlyUserIdRemains();
 });
 
 test.each(['/account/media', '/account/data'])(
   '%s is idempotent',
   async (path) => {
-    await account.request('delete', path).expect(204);
-    expect((await account.request('delete', path)).status).toBe(204);
+    await account.sendRequest('delete', path).expect(204);
+    expect((await account.sendRequest('delete', path)).status).toBe(204);
   },
 );
 
 test('writes after the first step get account_deleting', async () => {
-  await account.request('delete', '/account/media');
+  await account.sendRequest('delete', '/account/media');
   expect(formatError(await account.putRow('client', buildClient()))).toBe(
     '409 account_deleting',
   );
 });
 
 test('a deleted account’s token gets account_deleted', async () => {
-  await account.request('delete', '/auth/account');
-  expect(formatError(await account.request('get', '/sync'))).toBe(
+  await account.sendRequest('delete', '/auth/account');
+  expect(formatError(await account.sendRequest('get', '/sync'))).toBe(
     '401 account_deleted',
   );
 });
 
 test('the address can register a new, empty account', async () => {
-  await account.request('delete', '/auth/account');
+  await account.sendRequest('delete', '/auth/account');
   const newAccount = await signUp(api, { email: account.email });
   expect((await newAccount.pullPage()).clients).toEqual([]);
 });

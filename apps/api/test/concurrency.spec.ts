@@ -80,5 +80,5 @@ test('every acknowledged write and photo survives kill -9', async () => {
     expect.arrayContaining(acknowledged),
   );
   for (const { path } of photos)
-    await apiClients[1].request('get', path).expect(200);
+    await apiClients[1].sendRequest('get', path).expect(200);
 });

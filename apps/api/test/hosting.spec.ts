@@ -87,8 +87,8 @@ test('responds 503 during a database outage, and recovers', async () => {
     `select pg_terminate_backend(pid, 5000) from pg_stat_activity where datname = '${api.databaseName}'`,
   );
   const responses = [
-    await account.request('get', '/health'),
-    await account.request('get', '/sync'),
+    await account.sendRequest('get', '/health'),
+    await account.sendRequest('get', '/sync'),
     await api.post('/auth/resend', account),
   ];
   await runAdminSql(
@@ -96,7 +96,7 @@ test('responds 503 during a database outage, and recovers', async () => {
   );
 
   expect(responses.map(formatError)).toEqual(Array(3).fill('503 unavailable'));
-  expect((await account.request('get', '/sync')).status).toBe(200);
+  expect((await account.sendRequest('get', '/sync')).status).toBe(200);
 });
 
 test.each(['/health', '/sync', '/unknown'])(
@@ -127,7 +127,7 @@ test('logs contain no personal data or secrets, even after a failed query', asyn
   await account
     .putRow('client', buildClient({ memo: 'private\n    at memo' }))
     .expect(500);
-  await account.request('get', `/${account.email}?token=${account.token}`);
+  await account.sendRequest('get', `/${account.email}?token=${account.token}`);
 
   const log = api.logLines.join();
   const secrets = [account.email, account.token, PASSWORD, '佐藤', 'at memo'];

@@ -82,7 +82,7 @@ test('no route lets another account read or change the owner’s data', async ()
     const { method, path, body } = buildRequest(route);
     const response = await (route === 'post /media'
       ? other.uploadFile(await createJpeg())
-      : other.request(method, path).send(body));
+      : other.sendRequest(method, path).send(body));
 
     expect(`${route} ${response.status}`).toMatch(/ (20\d|404)$/);
     expect(`${route} ${response.type} ${response.text}`).not.toMatch(
@@ -100,7 +100,9 @@ describe('another account', () => {
 
   test('cannot read a thumbnail', async () => {
     expect(
-      formatError(await other.request('get', `${rows.photo.path}?size=thumb`)),
+      formatError(
+        await other.sendRequest('get', `${rows.photo.path}?size=thumb`),
+      ),
     ).toBe('404 not_found');
   });
 

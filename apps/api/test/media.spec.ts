@@ -14,7 +14,7 @@ beforeAll(async () => {
 
 async function readStoredMetadata(jpeg, size = 'full') {
   const { body } = await account
-    .request('get', `/media/${await account.addFile(jpeg)}?size=${size}`)
+    .sendRequest('get', `/media/${await account.addFile(jpeg)}?size=${size}`)
     .expect(200);
   return sharp(body).metadata();
 }

@@ -51,11 +51,11 @@ test('a password is not truncated at 72 bytes', async () => {
 test('signing out revokes only that token', async () => {
   const first = await signUp(api);
   const second = createApiClient(api.url, (await signIn(first.email)).body);
-  await first.request('post', '/auth/logout').expect(204);
-  expect(formatError(await first.request('get', '/sync'))).toBe(
+  await first.sendRequest('post', '/auth/logout').expect(204);
+  expect(formatError(await first.sendRequest('get', '/sync'))).toBe(
     '401 unauthorized',
   );
-  expect((await second.request('get', '/sync')).status).toBe(200);
+  expect((await second.sendRequest('get', '/sync')).status).toBe(200);
 });
 
 test.each([
@@ -67,7 +67,7 @@ test.each([
     'update sign_ins set last_used_at = now() - $1::interval where user_id = $2',
     [`${days} days`, account.userId],
   );
-  expect((await account.request('get', '/sync')).status).toBe(expected);
+  expect((await account.sendRequest('get', '/sync')).status).toBe(expected);
 });
 
 test('concurrent wrong passwords from one IP get ten attempts', async () => {
@@ -108,7 +108,7 @@ describe('password reset', () => {
   test('revokes older tokens', async () => {
     const account = await signUp(api);
     await resetPassword(account.email, 'new password');
-    expect(formatError(await account.request('get', '/sync'))).toBe(
+    expect(formatError(await account.sendRequest('get', '/sync'))).toBe(
       '401 unauthorized',
     );
   });

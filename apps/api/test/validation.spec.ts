@@ -96,7 +96,7 @@ test.each(['client', 'booking', 'photo'])(
             [field]: value,
           };
           const { status } = await account
-            .request('put', `/${type}s/${row.id}`)
+            .sendRequest('put', `/${type}s/${row.id}`)
             .send(body);
           expect(status).toBeLessThan(500);
         },
@@ -138,7 +138,7 @@ test('a malformed body gets a 4xx', async () => {
       contentType,
       async ([method, path], body, type) =>
         expectClientError(
-          await account.request(method, path).type(type).send(body),
+          await account.sendRequest(method, path).type(type).send(body),
         ),
     ),
   );
@@ -160,7 +160,7 @@ test('a malformed id or query gets a 4xx', async () => {
   );
   await fc.assert(
     fc.asyncProperty(route, segment, async ([method, path], suffix) =>
-      expectClientError(await account.request(method, path + suffix)),
+      expectClientError(await account.sendRequest(method, path + suffix)),
     ),
   );
 });
@@ -201,7 +201,7 @@ test('a malformed multipart body gets a 4xx', async () => {
       async (body, type) =>
         expectClientError(
           await account
-            .request('post', '/media')
+            .sendRequest('post', '/media')
             .type(type)
             .send(`--b\r\n${body}`),
         ),

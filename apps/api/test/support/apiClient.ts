@@ -22,15 +22,16 @@ const readBody = async (request, expectedStatus = 200) =>
   (await request.expect(expectedStatus)).body;
 
 export function createApiClient(url, account) {
-  const request = (method, path) =>
+  const sendRequest = (method, path) =>
     supertest(url)[method](path).auth(account.token, { type: 'bearer' });
-  const putRow = (type, row) => request('put', `/${type}s/${row.id}`).send(row);
+  const putRow = (type, row) =>
+    sendRequest('put', `/${type}s/${row.id}`).send(row);
   const deleteRow = (type, { id }, at = undefined) =>
-    request('delete', `/${type}s/${id}`).query({ at });
+    sendRequest('delete', `/${type}s/${id}`).query({ at });
   const uploadFile = (bytes) =>
-    request('post', '/media').attach('file', bytes, 'photo.jpg');
+    sendRequest('post', '/media').attach('file', bytes, 'photo.jpg');
   const pullPage = (since = undefined) =>
-    readBody(request('get', '/sync').query({ since }));
+    readBody(sendRequest('get', '/sync').query({ since }));
 
   const addFile = async (bytes = undefined) =>
     (await readBody(uploadFile(bytes ?? (await createJpeg())), 201)).fileId;
@@ -52,7 +53,7 @@ export function createApiClient(url, account) {
 
   return {
     ...account,
-    request,
+    sendRequest,
     putRow,
     deleteRow,
     uploadFile,

@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-export const TYPESCRIPT_NODE_ARGS = [
+const TYPESCRIPT_NODE_ARGS = [
   '--conditions=source',
   '--import',
   '@swc-node/register/esm-register',

@@ -29,32 +29,34 @@ export function createFakeBackend(
     };
 
   function withToken(token: string): SessionCalls {
-    const salon = (): FakeSalon => accounts.getSalon(token);
+    const getSalon = (): FakeSalon => accounts.getSalon(token);
     return {
-      pull: wrapHandler((since) => salon().pull(since)),
-      putClient: wrapHandler((row) => salon().putClient(row)),
-      putBooking: wrapHandler((row) => salon().putBooking(row)),
-      putPhoto: wrapHandler((row) => salon().putPhoto(row)),
-      putProfile: wrapHandler((preferences) => salon().putProfile(preferences)),
+      pull: wrapHandler((since) => getSalon().pull(since)),
+      putClient: wrapHandler((row) => getSalon().putClient(row)),
+      putBooking: wrapHandler((row) => getSalon().putBooking(row)),
+      putPhoto: wrapHandler((row) => getSalon().putPhoto(row)),
+      putProfile: wrapHandler((preferences) =>
+        getSalon().putProfile(preferences),
+      ),
       deleteRow: wrapHandler(({ type, id }, at) =>
-        salon().deleteRow({ type, id }, at),
+        getSalon().deleteRow({ type, id }, at),
       ),
       uploadMedia: wrapHandler(async (uri) =>
-        salon().addFile(
+        getSalon().addFile(
           environment.generateId(),
           await environment.readImage(uri),
         ),
       ),
-      deleteMedia: wrapHandler((fileId) => salon().deleteFile(fileId)),
+      deleteMedia: wrapHandler((fileId) => getSalon().deleteFile(fileId)),
       downloadMedia: wrapHandler((fileId) => {
-        const image = salon().files.get(fileId);
+        const image = getSalon().files.get(fileId);
         if (!image) throw new BackendError('not_found');
         return image.bytes;
       }),
       signOut: wrapHandler(() => accounts.revokeToken(token)),
       deleteAccountStep: wrapHandler((step) => {
-        salon().deleteAllRows(step === 'media' ? ['photo'] : ROW_TYPES);
-        if (step === 'account') accounts.deleteAccount(salon());
+        getSalon().deleteAllRows(step === 'media' ? ['photo'] : ROW_TYPES);
+        if (step === 'account') accounts.deleteAccount(getSalon());
       }),
     };
   }

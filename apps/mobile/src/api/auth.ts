@@ -2,17 +2,17 @@ import type { AuthCalls } from './Backend';
 import type { Transport } from './Transport';
 
 export function createAuthCalls(transport: Transport): AuthCalls {
-  const post =
+  const createPostCall =
     <Body>(url: string) =>
     (data: object): Promise<Body> =>
       transport.requestJson({ method: 'POST', url, data });
 
   return {
-    signUp: post('/auth/signup'),
-    verify: post('/auth/verify'),
-    resendCode: post('/auth/resend'),
-    signIn: post('/auth/login'),
-    requestReset: post('/auth/reset/request'),
-    confirmReset: post('/auth/reset/confirm'),
+    signUp: createPostCall('/auth/signup'),
+    verify: createPostCall('/auth/verify'),
+    resendCode: createPostCall('/auth/resend'),
+    signIn: createPostCall('/auth/login'),
+    requestReset: createPostCall('/auth/reset/request'),
+    confirmReset: createPostCall('/auth/reset/confirm'),
   };
 }

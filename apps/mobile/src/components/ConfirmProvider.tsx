@@ -46,7 +46,7 @@ export function useConfirmDialog(): [Confirm, ReactNode] {
     return new Promise((resolve) => setActive({ ...prompt, resolve }));
   }, []);
 
-  const respond = (value: boolean | null): void => {
+  const resolvePrompt = (value: boolean | null): void => {
     active?.resolve(value);
     setActive(undefined);
   };
@@ -54,18 +54,18 @@ export function useConfirmDialog(): [Confirm, ReactNode] {
   const dialog = active && (
     <Dialog
       title={active.title}
-      onClose={() => respond(null)}
+      onClose={() => resolvePrompt(null)}
       actions={
         <ButtonRow>
           <PillButton
             variant="outline"
             label={active.denyLabel ?? t('common.back')}
-            onPress={() => respond(active.denyLabel ? false : null)}
+            onPress={() => resolvePrompt(active.denyLabel ? false : null)}
           />
           <PillButton
             variant={active.destructive ? 'danger' : 'solid'}
             label={active.confirmLabel}
-            onPress={() => respond(true)}
+            onPress={() => resolvePrompt(true)}
           />
         </ButtonRow>
       }

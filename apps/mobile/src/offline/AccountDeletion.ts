@@ -16,9 +16,9 @@ export class AccountDeletion {
     private readonly onProgress: () => void,
   ) {}
 
-  async load(): Promise<void> {
+  async loadProgress(): Promise<void> {
     this.completedSteps =
-      (await this.records.read<DeletionStep[]>(this.key)) ?? [];
+      (await this.records.readRecord<DeletionStep[]>(this.key)) ?? [];
   }
 
   async runRemainingSteps(): Promise<void> {
@@ -26,7 +26,7 @@ export class AccountDeletion {
       await this.calls.deleteAccountStep(step);
       this.completedSteps = [...this.completedSteps, step];
       this.onProgress();
-      await this.records.write(this.key, this.completedSteps);
+      await this.records.writeRecord(this.key, this.completedSteps);
     }
   }
 }

@@ -11,7 +11,7 @@ export class LocaleManager {
   private locale: Locale = 'ja';
   private store: LocalStore | null = null;
   /** A locale selected before the profile loads overrides the profile's locale. */
-  private isChoiceUnsaved = false;
+  private isSelectionUnsaved = false;
 
   constructor(
     storage: KeyValueStore,
@@ -20,13 +20,14 @@ export class LocaleManager {
     this.records = new RecordStore(storage);
   }
 
-  async load(): Promise<void> {
-    this.locale = (await this.records.read<Locale>(LOCALE_KEY)) ?? this.locale;
+  async loadLocale(): Promise<void> {
+    this.locale =
+      (await this.records.readRecord<Locale>(LOCALE_KEY)) ?? this.locale;
     this.applyLocale(this.locale);
   }
 
   async selectLocale(locale: Locale): Promise<void> {
-    this.isChoiceUnsaved = true;
+    this.isSelectionUnsaved = true;
     await this.setLocale(locale);
     await this.reconcileLocale();
   }
@@ -48,8 +49,8 @@ export class LocaleManager {
   private async reconcileLocale(): Promise<void> {
     const preferences = this.store?.view.getPreferences();
     if (!preferences) return;
-    if (preferences.locale === this.locale) this.isChoiceUnsaved = false;
-    else if (this.isChoiceUnsaved)
+    if (preferences.locale === this.locale) this.isSelectionUnsaved = false;
+    else if (this.isSelectionUnsaved)
       await this.store?.rows.savePreferences({
         ...preferences,
         locale: this.locale,
@@ -60,6 +61,6 @@ export class LocaleManager {
   private setLocale(locale: Locale): Promise<void> {
     this.locale = locale;
     this.applyLocale(locale);
-    return this.records.write(LOCALE_KEY, locale);
+    return this.records.writeRecord(LOCALE_KEY, locale);
   }
 }

@@ -36,7 +36,7 @@ export class SessionManager {
   /** Restores the stored session, without network access. */
   restoreSession(): Promise<void> {
     return this.runExclusive(async () => {
-      const account = await this.records.read<StoredAccount>(ACCOUNT_KEY);
+      const account = await this.records.readRecord<StoredAccount>(ACCOUNT_KEY);
       const token = await this.services.tokens.read();
       if (account && token && !account.pendingWipe)
         return this.openSession(account, token);
@@ -48,7 +48,7 @@ export class SessionManager {
     return this.runExclusive(async () => {
       await this.clearSession();
       await this.services.tokens.write(token);
-      await this.records.write(ACCOUNT_KEY, {
+      await this.records.writeRecord(ACCOUNT_KEY, {
         userId,
         email,
       } satisfies StoredAccount);
@@ -108,7 +108,7 @@ export class SessionManager {
         email: session.email,
         pendingWipe,
       };
-      await this.records.write(ACCOUNT_KEY, account);
+      await this.records.writeRecord(ACCOUNT_KEY, account);
       await this.clearSession();
     });
   }
@@ -117,10 +117,10 @@ export class SessionManager {
   private async clearSession(): Promise<void> {
     await this.state.session?.store.close();
     await this.services.tokens.clear();
-    const account = await this.records.read<StoredAccount>(ACCOUNT_KEY);
+    const account = await this.records.readRecord<StoredAccount>(ACCOUNT_KEY);
     if (account) {
       if (!account.pendingWipe)
-        await this.records.write(ACCOUNT_KEY, {
+        await this.records.writeRecord(ACCOUNT_KEY, {
           ...account,
           pendingWipe: 'replica',
         });
@@ -129,7 +129,7 @@ export class SessionManager {
         account.userId,
         account.pendingWipe ?? 'replica',
       );
-      await this.records.remove([ACCOUNT_KEY]);
+      await this.records.removeRecords([ACCOUNT_KEY]);
     }
     this.setState({
       session: null,

@@ -61,10 +61,10 @@ export async function openLocalStore(
     });
   }
   await Promise.all([
-    clock.load(),
-    replica.load(),
-    outbox.load(),
-    deletion.load(),
+    clock.loadOffset(),
+    replica.loadRows(),
+    outbox.loadEntries(),
+    deletion.loadProgress(),
   ]);
 
   const context = {

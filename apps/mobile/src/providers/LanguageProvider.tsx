@@ -43,7 +43,7 @@ export function LanguageProvider({ children }: Props): ReactNode {
   );
   const { isPending } = useQuery({
     queryKey: ['language'],
-    queryFn: () => manager.load().then(() => null),
+    queryFn: () => manager.loadLocale().then(() => null),
     staleTime: 'static',
   });
   useEffect(

@@ -68,7 +68,7 @@ test('a delete older than a booking under it is reverted and reported', async ()
   );
   await syncDevices(second, first);
   expect(first.store.view.getClient(client.id)).toBeDefined();
-  expect(first.store.failedChanges.list()).toMatchObject([
+  expect(first.store.failedChanges.listEntries()).toMatchObject([
     { op: 'delete', failure: 'changed_since' },
   ]);
 });
@@ -80,7 +80,7 @@ test('an edit to a deleted row stays in the failed list across a restart', async
   );
   await syncDevices(first, second);
   await second.launchApp();
-  expect(second.store.failedChanges.list()).toMatchObject([
+  expect(second.store.failedChanges.listEntries()).toMatchObject([
     { failure: 'not_found', row: { memo: 'HEMA' } },
   ]);
 });
@@ -93,7 +93,9 @@ test('retrying a superseded photo makes it the newest', async () => {
   await syncDevices(second, first);
   expect(server.listPhotoContents()).toEqual(['later']);
 
-  await first.store.failedChanges.retry(first.store.failedChanges.list()[0]);
+  await first.store.failedChanges.retryEntry(
+    first.store.failedChanges.listEntries()[0],
+  );
   await first.syncNow();
   expect(server.listPhotoContents()).toEqual(['earlier']);
 });

@@ -19,13 +19,13 @@ export function isEarlyCompletion(
 
 /** Rescheduling a closed booking usually means that it is active again. */
 export function shouldOfferRebooking(
-  opened: Timing & Pick<Booking, 'status'>,
+  original: Timing & Pick<Booking, 'status'>,
   edited: Timing,
 ): boolean {
   return (
-    opened.status !== 'booked' &&
-    (opened.startAt !== edited.startAt ||
-      opened.durationMin !== edited.durationMin)
+    original.status !== 'booked' &&
+    (original.startAt !== edited.startAt ||
+      original.durationMin !== edited.durationMin)
   );
 }
 

@@ -20,7 +20,7 @@ export type SectionStart = { section: Section; start: number };
 
 const LAST_KANA_BY_ROW = [...'オコソトノホモヨロン'];
 
-export function getSection(kanaKey: string): Section {
+function getSection(kanaKey: string): Section {
   const initial = toPrimarySortKey(kanaKey.slice(0, 1));
   if (/^[a-z]/.test(initial)) return 'A';
   if (!/^[ア-ン]/.test(initial)) return '#';

@@ -20,7 +20,7 @@ export function NewPasswordStep({ email, onBack }: Props): ReactNode {
     defaultValues: { email, code: '', password: '' },
   });
   const reset = useAuthenticate(backend.confirmReset);
-  const submit = (): void => void handleSubmit(reset.run)();
+  const submitForm = (): void => void handleSubmit(reset.run)();
 
   return (
     <AccountStep
@@ -28,7 +28,7 @@ export function NewPasswordStep({ email, onBack }: Props): ReactNode {
       message={t('account.codeMessage', { email })}
       submitLabel={t('account.resetAndSignIn')}
       action={reset}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onBack={onBack}
       footer={<ResendButton send={() => backend.requestReset({ email })} />}
     >
@@ -42,7 +42,7 @@ export function NewPasswordStep({ email, onBack }: Props): ReactNode {
         name="password"
         label={t('account.newPassword')}
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </AccountStep>
   );

@@ -23,7 +23,7 @@ export function ResetPasswordScreen(): ReactNode {
     await backend.requestReset({ email });
     setSentTo(email);
   });
-  const submit = (): void => void handleSubmit(request.run)();
+  const submitForm = (): void => void handleSubmit(request.run)();
 
   if (sentTo)
     return (
@@ -35,9 +35,9 @@ export function ResetPasswordScreen(): ReactNode {
       message={t('account.resetMessage')}
       submitLabel={t('account.sendCode')}
       action={request}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
-      <EmailField control={control} name="email" onSubmitEditing={submit} />
+      <EmailField control={control} name="email" onSubmitEditing={submitForm} />
     </AccountStep>
   );
 }

@@ -19,7 +19,7 @@ export function SignInPanel(): ReactNode {
     defaultValues: { email: '', password: '' },
   });
   const signIn = useAuthenticate<SignInRequest>(useServices().backend.signIn);
-  const submit = (): void => void handleSubmit(signIn.run)();
+  const submitForm = (): void => void handleSubmit(signIn.run)();
 
   return (
     <Panel>
@@ -32,13 +32,13 @@ export function SignInPanel(): ReactNode {
         control={control}
         name="password"
         label={t('account.password')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <FailureNotice error={signIn.error} onRetry={submit} />
+      <FailureNotice error={signIn.error} onRetry={submitForm} />
       <PillButton
         label={t('account.signIn')}
         busy={signIn.busy}
-        onPress={submit}
+        onPress={submitForm}
       />
       <PillButton
         variant="link"

@@ -25,7 +25,7 @@ export function SignUpScreen(): ReactNode {
     const { signupId } = await backend.signUp({ ...request, locale });
     setPending({ email: request.email, signupId });
   });
-  const submit = (): void => void handleSubmit(signUp.run)();
+  const submitForm = (): void => void handleSubmit(signUp.run)();
 
   if (pending)
     return <VerifyStep {...pending} onBack={() => setPending(undefined)} />;
@@ -35,7 +35,7 @@ export function SignUpScreen(): ReactNode {
       message={t('account.signUpMessage')}
       submitLabel={t('account.sendCode')}
       action={signUp}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <EmailField
         control={control}
@@ -47,7 +47,7 @@ export function SignUpScreen(): ReactNode {
         name="password"
         label={t('account.password')}
         isNew
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </AccountStep>
   );

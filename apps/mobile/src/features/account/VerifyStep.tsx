@@ -20,7 +20,7 @@ export function VerifyStep({ email, signupId, onBack }: Props): ReactNode {
     defaultValues: { email, signupId, code: '' },
   });
   const verify = useAuthenticate(backend.verify);
-  const submit = (): void => void handleSubmit(verify.run)();
+  const submitForm = (): void => void handleSubmit(verify.run)();
 
   return (
     <AccountStep
@@ -28,11 +28,11 @@ export function VerifyStep({ email, signupId, onBack }: Props): ReactNode {
       message={t('account.codeMessage', { email })}
       submitLabel={t('account.verify')}
       action={verify}
-      onSubmit={submit}
+      onSubmit={submitForm}
       onBack={onBack}
       footer={<ResendButton send={() => backend.resendCode({ email })} />}
     >
-      <CodeField control={control} name="code" onSubmitEditing={submit} />
+      <CodeField control={control} name="code" onSubmitEditing={submitForm} />
     </AccountStep>
   );
 }

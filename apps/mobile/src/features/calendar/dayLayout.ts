@@ -69,8 +69,8 @@ function groupOverlapping(blocks: readonly Block[]): Block[][] {
 function assignLanes(cluster: readonly Block[]): Block[] {
   const laneEnds: number[] = [];
   const positioned = cluster.map((block) => {
-    const free = laneEnds.findIndex((end) => end <= block.from);
-    const lane = free === -1 ? laneEnds.length : free;
+    const freeLane = laneEnds.findIndex((end) => end <= block.from);
+    const lane = freeLane === -1 ? laneEnds.length : freeLane;
     laneEnds[lane] = block.to;
     return { ...block, lane };
   });

@@ -18,7 +18,7 @@ export function NoCameraScreen({ slot, isDenied }: Props): ReactNode {
   const { openSettings } = useServices();
   const importer = usePhotoImporter();
 
-  const fromLibrary = useAction(async () => {
+  const libraryImport = useAction(async () => {
     const uri = await importer.pickImage(slot);
     if (!uri) return;
     await importer.importImage(slot, uri);
@@ -40,10 +40,10 @@ export function NoCameraScreen({ slot, isDenied }: Props): ReactNode {
         <PillButton
           variant="outline"
           label={t('photo.choose')}
-          busy={fromLibrary.busy}
-          onPress={fromLibrary.run}
+          busy={libraryImport.busy}
+          onPress={libraryImport.run}
         />
-        <PhotoFailure error={fromLibrary.error} />
+        <PhotoFailure error={libraryImport.error} />
       </EmptyPanel>
     </Page>
   );

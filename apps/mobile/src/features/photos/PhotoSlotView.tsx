@@ -29,7 +29,7 @@ export function PhotoSlotView(slot: PhotoSlot): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
   const labelParams = { slot: t(`photo.${slot.kind}`) };
 
-  const fromLibrary = useAction(async () => {
+  const libraryImport = useAction(async () => {
     // Closes the dialog after the picker: iOS dismisses a picker whose presenter closes.
     const uri = await importer
       .pickImage(slot)
@@ -56,7 +56,7 @@ export function PhotoSlotView(slot: PhotoSlot): ReactNode {
       <AppText variant="label">{labelParams.slot}</AppText>
       <Tappable
         aria-label={t(photo ? 'photo.view' : 'photo.addTo', labelParams)}
-        disabled={fromLibrary.busy}
+        disabled={libraryImport.busy}
         onPress={() =>
           photo
             ? router.navigate({ pathname: '/photo', params: slot })
@@ -64,13 +64,13 @@ export function PhotoSlotView(slot: PhotoSlot): ReactNode {
         }
       >
         <PhotoTile photo={photo}>
-          {fromLibrary.busy ? (
+          {libraryImport.busy ? (
             <ActivityIndicator color={colors.wine} aria-hidden />
           ) : (
             <Icon name="camera-outline" size={28} />
           )}
           <AppText variant="small" color={colors.wine} centered>
-            {t(fromLibrary.busy ? 'photo.saving' : 'photo.add')}
+            {t(libraryImport.busy ? 'photo.saving' : 'photo.add')}
           </AppText>
         </PhotoTile>
       </Tappable>
@@ -82,7 +82,9 @@ export function PhotoSlotView(slot: PhotoSlot): ReactNode {
           onPress={() => retry.run(photo.id)}
         />
       )}
-      <PhotoFailure error={fromLibrary.error ?? removal.error ?? retry.error} />
+      <PhotoFailure
+        error={libraryImport.error ?? removal.error ?? retry.error}
+      />
       {photo && (
         <Row gap={0} style={styles.actions}>
           <Tappable
@@ -109,7 +111,7 @@ export function PhotoSlotView(slot: PhotoSlot): ReactNode {
         <PhotoSourceDialog
           title={labelParams.slot}
           onCamera={openCamera}
-          onLibrary={fromLibrary.run}
+          onLibrary={libraryImport.run}
           onClose={() => setChoosing(false)}
         />
       )}

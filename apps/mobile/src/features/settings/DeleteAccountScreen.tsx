@@ -43,7 +43,9 @@ export function DeleteAccountScreen(): ReactNode {
   const deletion = useAction(() => manager.deleteAccount(session), {
     once: true,
   });
-  const submit = hasBegun ? deletion.run : handleSubmit(() => deletion.run());
+  const submitForm = hasBegun
+    ? deletion.run
+    : handleSubmit(() => deletion.run());
 
   return (
     <Page header={t('settings.deleteAccount')}>
@@ -79,7 +81,7 @@ export function DeleteAccountScreen(): ReactNode {
             hasBegun ? 'settings.finishDeleting' : 'settings.deleteForGood',
           )}
           busy={deletion.busy}
-          onPress={submit}
+          onPress={submitForm}
         />
       </Panel>
     </Page>

@@ -21,7 +21,7 @@ export function FailedChangePanel({ entry }: Props): ReactNode {
   const confirm = useConfirm();
   const { failedChanges } = useLocalStore();
 
-  const retry = useAction(() => failedChanges.retry(entry));
+  const retry = useAction(() => failedChanges.retryEntry(entry));
   const dismiss = useAction(async () => {
     const prompt = {
       title: t('sync.dismissTitle'),
@@ -30,7 +30,7 @@ export function FailedChangePanel({ entry }: Props): ReactNode {
       destructive: true,
     };
     if (entry.op === 'delete' || (await confirm(prompt)))
-      await failedChanges.dismiss(entry);
+      await failedChanges.dismissEntry(entry);
   });
 
   return (

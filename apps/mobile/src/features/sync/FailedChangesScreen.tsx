@@ -11,7 +11,7 @@ import { FailedChangePanel } from './FailedChangePanel';
 export function FailedChangesScreen(): ReactNode {
   const { t } = useTranslation();
   const entries = useStoreQuery(['failedChanges'], ({ failedChanges }) =>
-    failedChanges.list(),
+    failedChanges.listEntries(),
   );
 
   return (

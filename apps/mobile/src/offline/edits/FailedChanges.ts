@@ -5,29 +5,29 @@ import { isPhotoEntry, type Entry } from '../store/Outbox';
 export class FailedChanges {
   constructor(private readonly context: StoreContext) {}
 
-  list(): Entry[] {
+  listEntries(): Entry[] {
     return this.context.outbox.listFailed();
   }
 
-  async retry(entry: Entry): Promise<void> {
+  async retryEntry(entry: Entry): Promise<void> {
     const { outbox, view, clock } = this.context;
     const cleared = { failure: undefined, uploadFailureCount: 0 };
     if (isPhotoEntry(entry) && entry.failure === 'superseded') {
       // Retrying selects this photo over the other device's, so it gets a newer `updatedAt`.
-      const updatedAt = clock.nextTimestamp(
+      const updatedAt = clock.getNextTimestamp(
         view.listPhotos(entry.row.bookingId, entry.row.kind),
       );
-      await outbox.update(entry, {
+      await outbox.updateEntry(entry, {
         ...cleared,
         row: { ...entry.row, updatedAt },
       });
     } else {
-      await outbox.update(entry, cleared);
+      await outbox.updateEntry(entry, cleared);
     }
   }
 
-  async dismiss(entry: Entry): Promise<void> {
-    await this.context.outbox.remove(entry);
+  async dismissEntry(entry: Entry): Promise<void> {
+    await this.context.outbox.removeEntry(entry);
     if (isPhotoEntry(entry))
       await this.context.photoStore.deletePending(entry.id);
   }

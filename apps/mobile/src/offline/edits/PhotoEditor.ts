@@ -27,10 +27,10 @@ export class PhotoEditor {
     return this.runExclusive(async () => {
       const id = services.generateId();
       const older = view.listPhotos(bookingId, kind);
-      const at = clock.nextTimestamp(older);
+      const at = clock.getNextTimestamp(older);
       await photoStore.savePending(id, uri);
       try {
-        await outbox.add({
+        await outbox.addEntry({
           op: 'put',
           type: 'photo',
           id,
@@ -63,10 +63,10 @@ export class PhotoEditor {
       const photos = view
         .listPhotos(bookingId, kind)
         .sort((a, b) => (a.updatedAt < b.updatedAt ? -1 : 1));
-      const at = clock.nextTimestamp(photos);
+      const at = clock.getNextTimestamp(photos);
       const clientName = this.getClientName(bookingId);
       for (const { id } of photos) {
-        await outbox.add({
+        await outbox.addEntry({
           op: 'delete',
           type: 'photo',
           id,
@@ -81,19 +81,21 @@ export class PhotoEditor {
   async retryUpload(photoId: string): Promise<void> {
     const { outbox } = this.context;
     for (const entry of outbox.listPendingForRow(photoId))
-      await outbox.update(entry, { uploadFailureCount: 0 });
+      await outbox.updateEntry(entry, { uploadFailureCount: 0 });
   }
 
   /** Android may kill the app while the picker is open, and deliver the result on the next launch. */
   savePickerSlot(slot: PhotoSlot): Promise<void> {
-    return this.context.records.write(
+    return this.context.records.writeRecord(
       getUserKeys(this.context.userId).picking,
       slot,
     );
   }
 
   loadPickerSlot(): Promise<PhotoSlot | undefined> {
-    return this.context.records.read(getUserKeys(this.context.userId).picking);
+    return this.context.records.readRecord(
+      getUserKeys(this.context.userId).picking,
+    );
   }
 
   private getClientName(bookingId: string): string | undefined {

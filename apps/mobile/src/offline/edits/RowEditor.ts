@@ -23,7 +23,7 @@ export class RowEditor {
     const { userId: ownerId, clock } = this.context;
     const version = createInitialVersion(
       CLIENT_GROUPS,
-      clock.nextTimestamp([]),
+      clock.getNextTimestamp([]),
     );
     return this.queueClient({
       ...fields,
@@ -37,7 +37,7 @@ export class RowEditor {
   changeClient(original: Client, fields: Partial<ClientFields>): Promise<void> {
     return this.runExclusive(async () => {
       const current = this.context.view.getClient(original.id) ?? original;
-      const at = this.context.clock.nextTimestamp([current]);
+      const at = this.context.clock.getNextTimestamp([current]);
       const edited = {
         ...fields,
         kanaKey: toKanaKey(fields.kana ?? original.kana),
@@ -51,7 +51,7 @@ export class RowEditor {
     const { userId: ownerId, clock } = this.context;
     const version = createInitialVersion(
       BOOKING_GROUPS,
-      clock.nextTimestamp([]),
+      clock.getNextTimestamp([]),
     );
     return this.queueBooking({
       ...fields,
@@ -68,7 +68,7 @@ export class RowEditor {
   ): Promise<void> {
     return this.runExclusive(async () => {
       const current = this.context.view.getBooking(original.id) ?? original;
-      const at = this.context.clock.nextTimestamp([current]);
+      const at = this.context.clock.getNextTimestamp([current]);
       const { status = original.status } = fields;
       const edited: Partial<Booking> =
         status === original.status
@@ -103,14 +103,14 @@ export class RowEditor {
       const row = {
         ...preferences,
         id,
-        updatedAt: clock.nextTimestamp([view.getPreferences()]),
+        updatedAt: clock.getNextTimestamp([view.getPreferences()]),
       };
-      return outbox.add({ op: 'put', type: 'profile', id, row });
+      return outbox.addEntry({ op: 'put', type: 'profile', id, row });
     });
   }
 
   private queueClient(row: Client): Promise<void> {
-    return this.context.outbox.add({
+    return this.context.outbox.addEntry({
       op: 'put',
       type: 'client',
       id: row.id,
@@ -121,7 +121,7 @@ export class RowEditor {
 
   private queueBooking(row: Booking): Promise<void> {
     const clientName = this.context.view.getClient(row.clientId)?.name;
-    return this.context.outbox.add({
+    return this.context.outbox.addEntry({
       op: 'put',
       type: 'booking',
       id: row.id,
@@ -138,11 +138,11 @@ export class RowEditor {
   ): Promise<void> {
     const { view, clock, outbox } = this.context;
     const photos = bookings.flatMap(({ id }) => view.listPhotos(id));
-    return outbox.add({
+    return outbox.addEntry({
       op: 'delete',
       type,
       id: row.id,
-      at: clock.nextTimestamp([
+      at: clock.getNextTimestamp([
         view.getRow(type, row.id),
         ...bookings,
         ...photos,

@@ -48,7 +48,7 @@ export class Outbox {
     private readonly prefix: string,
   ) {}
 
-  async load(): Promise<void> {
+  async loadEntries(): Promise<void> {
     for (const entry of (
       await this.records.readByPrefix<Entry>(this.prefix)
     ).sort(compareBySequence)) {
@@ -83,37 +83,37 @@ export class Outbox {
     );
   }
 
-  add(change: Change): Promise<void> {
+  addEntry(change: Change): Promise<void> {
     return this.runExclusive(() =>
-      this.write({ ...change, sequence: ++this.lastSequence }),
+      this.writeEntry({ ...change, sequence: ++this.lastSequence }),
     );
   }
 
   /** Resolves to false if the entry was already removed. */
-  update<Kind extends Entry>(
+  updateEntry<Kind extends Entry>(
     { sequence }: Kind,
     patch: Partial<Kind>,
   ): Promise<boolean> {
     return this.runExclusive(async () => {
       const entry = this.entries.get(sequence);
-      if (entry) await this.write({ ...entry, ...patch });
+      if (entry) await this.writeEntry({ ...entry, ...patch });
       return entry !== undefined;
     });
   }
 
-  remove({ sequence }: Entry): Promise<void> {
+  removeEntry({ sequence }: Entry): Promise<void> {
     return this.runExclusive(async () => {
       const entry = this.entries.get(sequence);
       if (!entry) return;
-      await this.records.remove([this.prefix + sequence]);
+      await this.records.removeRecords([this.prefix + sequence]);
       this.entries.delete(sequence);
       this.byRowId.remove(entry.id, entry);
       this.changed.emit([entry]);
     });
   }
 
-  private async write(entry: Entry): Promise<void> {
-    await this.records.write(this.prefix + entry.sequence, entry);
+  private async writeEntry(entry: Entry): Promise<void> {
+    await this.records.writeRecord(this.prefix + entry.sequence, entry);
     this.indexEntry(entry);
     this.queued.emit();
   }

@@ -20,7 +20,7 @@ export class RecordStore {
     private readonly writeGuard: WriteGuard = new WriteGuard(),
   ) {}
 
-  async read<Data>(key: string): Promise<Data | undefined> {
+  async readRecord<Data>(key: string): Promise<Data | undefined> {
     return (await this.readMany<Data>([key]))[0];
   }
 
@@ -28,13 +28,13 @@ export class RecordStore {
     return this.readMany(await this.listKeys(prefix));
   }
 
-  write(key: string, data: unknown): Promise<void> {
+  writeRecord(key: string, data: unknown): Promise<void> {
     return this.writeGuard.runWrite(() =>
       this.storage.set(key, JSON.stringify({ format: FORMAT_VERSION, data })),
     );
   }
 
-  async remove(keys: readonly string[]): Promise<void> {
+  async removeRecords(keys: readonly string[]): Promise<void> {
     if (keys.length > 0)
       await this.writeGuard.runWrite(() => this.storage.removeMany(keys));
   }

@@ -31,9 +31,10 @@ export class Replica {
     private readonly keys: UserKeys,
   ) {}
 
-  async load(): Promise<void> {
+  async loadRows(): Promise<void> {
     this.progress =
-      (await this.records.read<Progress>(this.keys.progress)) ?? this.progress;
+      (await this.records.readRecord<Progress>(this.keys.progress)) ??
+      this.progress;
     for (const chunk of await this.records.readByPrefix<Chunk>(
       this.keys.chunks,
     )) {
@@ -52,7 +53,7 @@ export class Replica {
     );
   }
 
-  get<Type extends LocalType>(
+  getRow<Type extends LocalType>(
     type: Type,
     id: string,
   ): LocalRows[Type] | undefined {
@@ -72,7 +73,7 @@ export class Replica {
     // A chunk stays dirty if its write fails, so the cursor is never persisted ahead of it.
     await Promise.all(
       [...this.dirtyChunks].map((chunk) =>
-        this.records.write(this.keys.chunks + chunk.index, chunk),
+        this.records.writeRecord(this.keys.chunks + chunk.index, chunk),
       ),
     );
     this.dirtyChunks.clear();
@@ -93,7 +94,7 @@ export class Replica {
     };
     if (this.progress.firstSyncDone && this.progress.cursor === page.next)
       return;
-    await this.records.write(this.keys.progress, progress);
+    await this.records.writeRecord(this.keys.progress, progress);
     this.progress = progress;
   }
 

@@ -15,5 +15,7 @@ export async function wipeUser(
   await deletePhotoDirectory(services, userId, 'thumb');
   await deletePhotoDirectory(services, userId, 'full');
   if (scope === 'all') await deletePhotoDirectory(services, userId, 'pending');
-  await records.remove(await records.listKeys(getUserKeys(userId)[scope]));
+  await records.removeRecords(
+    await records.listKeys(getUserKeys(userId)[scope]),
+  );
 }

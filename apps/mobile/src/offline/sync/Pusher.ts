@@ -67,10 +67,10 @@ export class Pusher {
       .flatMap((id) => outbox.listPendingForRow(id))
       .filter(isPhotoEntry);
     for (const photo of replacedPhotos) {
-      await outbox.remove(photo);
+      await outbox.removeEntry(photo);
       await photoStore.deletePending(photo.id);
     }
-    await outbox.remove(entry);
+    await outbox.removeEntry(entry);
     if (isPhotoEntry(entry)) await photoStore.movePendingToCache(entry.id);
   }
 
@@ -79,7 +79,7 @@ export class Pusher {
     error: BackendError,
   ): Promise<void> {
     if (error.code === 'file_missing' && isPhotoEntry(entry)) {
-      await this.context.outbox.update(entry, {
+      await this.context.outbox.updateEntry(entry, {
         row: { ...entry.row, fileId: null },
       });
     } else if (
@@ -109,13 +109,13 @@ export class Pusher {
     const { replica, outbox } = this.context;
     if (entry.op === 'put' && entry.type === 'booking') {
       // If reassigning a booking failed, a pending delete of its old client would cascade to it.
-      const { clientId } = replica.get('booking', entry.id) ?? entry.row;
+      const { clientId } = replica.getRow('booking', entry.id) ?? entry.row;
       const clientDelete = outbox
         .listPendingForRow(clientId)
         .find(({ op }) => op === 'delete');
       if (clientDelete && clientId !== entry.row.clientId)
-        await outbox.update(clientDelete, { failure: 'changed_since' });
+        await outbox.updateEntry(clientDelete, { failure: 'changed_since' });
     }
-    await outbox.update(entry, { failure });
+    await outbox.updateEntry(entry, { failure });
   }
 }

@@ -15,20 +15,22 @@ export class ServerClock {
     private readonly key: string,
   ) {}
 
-  async load(): Promise<void> {
-    this.savedOffsetMs = (await this.records.read<number>(this.key)) ?? 0;
+  async loadOffset(): Promise<void> {
+    this.savedOffsetMs = (await this.records.readRecord<number>(this.key)) ?? 0;
   }
 
   /** Persists the offset for the next launch, which may be offline. */
-  async save(): Promise<void> {
+  async saveOffset(): Promise<void> {
     const offsetMs = this.getOffsetMs();
     if (Math.abs(offsetMs - this.savedOffsetMs) < MIN_SAVED_DRIFT_MS) return;
-    await this.records.write(this.key, offsetMs);
+    await this.records.writeRecord(this.key, offsetMs);
     this.savedOffsetMs = offsetMs;
   }
 
   /** Returns the current server time, or 1 ms after the newest of `rows` if that is later. */
-  nextTimestamp(rows: readonly ({ updatedAt: string } | undefined)[]): string {
+  getNextTimestamp(
+    rows: readonly ({ updatedAt: string } | undefined)[],
+  ): string {
     const previous = Date.parse(
       latestOf(rows.flatMap((row) => row?.updatedAt ?? [])),
     );

@@ -91,6 +91,6 @@ export class SyncLoop {
       await replica.applyPage(page);
       hasMore = page.hasMore;
     }
-    await clock.save();
+    await clock.saveOffset();
   }
 }

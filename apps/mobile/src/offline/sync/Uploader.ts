@@ -60,14 +60,14 @@ export class Uploader {
       const uri = await photoStore.findUri('pending', entry.id);
       if (!uri) throw new BackendError('invalid_image');
       const { fileId } = await calls.uploadMedia(uri);
-      const isStillQueued = await outbox.update(entry, {
+      const isStillQueued = await outbox.updateEntry(entry, {
         row: { ...entry.row, fileId },
       });
       if (!isStillQueued) await calls.deleteMedia(fileId);
     } catch (error) {
       if (!(error instanceof BackendError)) throw error;
       if (error.isPayloadRejected)
-        await outbox.update(entry, { failure: error.code });
+        await outbox.updateEntry(entry, { failure: error.code });
       else await this.countFailure(entry, error);
     }
   }
@@ -84,6 +84,8 @@ export class Uploader {
       entry.id,
       services.now() + (UPLOAD_RETRY_DELAYS_MS[uploadFailureCount] ?? 0),
     );
-    await outbox.update(entry, { uploadFailureCount: uploadFailureCount + 1 });
+    await outbox.updateEntry(entry, {
+      uploadFailureCount: uploadFailureCount + 1,
+    });
   }
 }

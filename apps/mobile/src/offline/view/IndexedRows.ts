@@ -21,7 +21,7 @@ export class IndexedRows<Row> {
     return this.rows.get(id);
   }
 
-  all(): Row[] {
+  listRows(): Row[] {
     return [...this.rows.values()];
   }
 

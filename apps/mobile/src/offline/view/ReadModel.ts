@@ -68,12 +68,12 @@ export class ReadModel {
   }
 
   getPreferences(): Preferences | undefined {
-    return this.tables.profile.all()[0];
+    return this.tables.profile.listRows()[0];
   }
 
   /** Returns the same array until a name, reading or phone changes, so the search index can be cached. */
   listClients(): readonly Searchable[] {
-    return (this.cachedClients ??= this.tables.client.all());
+    return (this.cachedClients ??= this.tables.client.listRows());
   }
 
   getClient(id: string): Client | undefined {
@@ -138,7 +138,7 @@ export class ReadModel {
       id,
       applyPendingEntries(
         type,
-        this.replica.get(type, id),
+        this.replica.getRow(type, id),
         this.outbox.listPendingForRow(id),
       ),
     );

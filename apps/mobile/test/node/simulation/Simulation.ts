@@ -67,18 +67,15 @@ export class Simulation {
     const client = clients[rowIndex % clients.length];
     const booking = bookings[rowIndex % bookings.length];
     const needsBooking = name in BOOKING_OPERATIONS && !booking;
-    const runnableName = !client
-      ? 'addClient'
-      : needsBooking
-        ? 'addBooking'
-        : name;
+    let runnableName = needsBooking ? 'addBooking' : name;
+    if (!client) runnableName = 'addClient';
 
     // Spies on the outbox to learn the id and timestamps that the edit was given.
     const { outbox } = store.view;
     let row;
-    outbox.add = (change) => {
+    outbox.addEntry = (change) => {
       row = change.row;
-      return Object.getPrototypeOf(outbox).add.call(outbox, change);
+      return Object.getPrototypeOf(outbox).addEntry.call(outbox, change);
     };
 
     try {

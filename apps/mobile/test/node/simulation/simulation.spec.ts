@@ -72,7 +72,7 @@ function classifyFieldEdit(
   )
     return 'superseded';
   return device.store.failedChanges
-    .list()
+    .listEntries()
     .some((entry) => entry.row?.[field] === value)
     ? 'reported'
     : 'lost';
@@ -84,7 +84,7 @@ function classifyPhotoEdit(
 ) {
   if (server.listPhotoContents().includes(value)) return 'kept';
   const isReported = device.store.failedChanges
-    .list()
+    .listEntries()
     .some((entry) => entry.row?.id === row.id);
   if (isReported)
     return [...device.files.values()].includes(value) ? 'reported' : 'lost';
