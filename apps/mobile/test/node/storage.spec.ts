@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { generateSalon } from '../../../../packages/shared/dev/sampleSalon';
 import { FakeServer } from '../support/FakeServer';
 import { StorageError, TestDevice } from '../support/TestDevice';
@@ -75,4 +77,34 @@ test('data in a newer format is rejected and left intact', async () => {
     'Unsupported storage format 2',
   );
   expect(device.values).toEqual(expected);
+});
+
+test('data stored in format 1 loads completely', async () => {
+  const { records, files } = JSON.parse(
+    readFileSync(new URL('./storage-format-1.json', import.meta.url), 'utf8'),
+  );
+  const device = await createDevice();
+  for (const [key, record] of Object.entries(records))
+    device.values.set(key, JSON.stringify(record));
+  device.files = new Map(Object.entries(files));
+  await device.launchApp();
+
+  const { view, photoStore, failedChanges } = device.store;
+  const [client] = view.listClients();
+  const [booking] = view.listHistory(client.id);
+  const photoUri = await photoStore.resolveUri(
+    device.getPhoto(booking),
+    'full',
+  );
+  expect({
+    client,
+    booking,
+    photoUri,
+    failed: failedChanges.listEntries(),
+  }).toMatchObject({
+    client: { phone: '090-0123-5678', memo: 'unsent memo' },
+    booking: { menu: 'フレンチ' },
+    photoUri: 'unsent photo',
+    failed: [{ row: { memo: 'failed memo' } }],
+  });
 });
