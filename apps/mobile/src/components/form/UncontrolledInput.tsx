@@ -18,6 +18,8 @@ export function UncontrolledInput({
     <TextInput
       placeholderTextColor={colors.softInk}
       cursorColor={colors.wine}
+      // A multiline input grows instead, so that the page can scroll its caret above the keyboard.
+      scrollEnabled={!input.multiline}
       {...input}
       defaultValue={firstText}
       style={[styles.input, input.multiline && styles.tall]}
@@ -37,5 +39,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  tall: { minHeight: 120, maxHeight: 200, textAlignVertical: 'top' },
+  tall: { minHeight: 120, textAlignVertical: 'top' },
 });
