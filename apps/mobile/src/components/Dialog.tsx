@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, spacing } from '../theme';
 import { AppText } from './AppText';
+import { PillButton } from './PillButton';
 
 type Props = {
   title: string;
   onClose: () => void;
-  actions: ReactNode;
+  /** Defaults to a Close button. */
+  actions?: ReactNode;
   children?: ReactNode;
 };
 
@@ -19,6 +22,7 @@ export function Dialog({
   actions,
   children,
 }: Props): ReactNode {
+  const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -49,7 +53,13 @@ export function Dialog({
               {children}
             </ScrollView>
           )}
-          {actions}
+          {actions ?? (
+            <PillButton
+              variant="outline"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          )}
         </View>
       </View>
     </Modal>

@@ -13,7 +13,6 @@ import { WEEK_STARTS_ON } from '../../i18n/week';
 import { colors, GRID_FONT_SCALE, radius, sizes, tones } from '../../theme';
 import { AppText } from '../AppText';
 import { Dialog } from '../Dialog';
-import { PillButton } from '../PillButton';
 import { Tappable } from '../Tappable';
 import { MonthHeader } from './MonthHeader';
 
@@ -63,17 +62,7 @@ export function DateDialog({ value, onSelect, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const selected = format(value, 'yyyy-MM-dd');
   return (
-    <Dialog
-      title={t('calendar.chooseDate')}
-      onClose={onClose}
-      actions={
-        <PillButton
-          variant="outline"
-          label={t('common.close')}
-          onPress={onClose}
-        />
-      }
-    >
+    <Dialog title={t('calendar.chooseDate')} onClose={onClose}>
       <Calendar
         current={selected}
         markedDates={{ [selected]: { selected: true } }}

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../components/Dialog';
 import { ChoiceGrid, createRange } from '../../components/form/ChoiceGrid';
-import { PillButton } from '../../components/PillButton';
 import { describeDuration } from '../../i18n/messages';
 
 const DURATIONS = createRange(
@@ -22,17 +21,7 @@ type Props = {
 export function DurationDialog({ value, onSelect, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Dialog
-      title={t('booking.duration')}
-      onClose={onClose}
-      actions={
-        <PillButton
-          variant="outline"
-          label={t('common.close')}
-          onPress={onClose}
-        />
-      }
-    >
+    <Dialog title={t('booking.duration')} onClose={onClose}>
       <ChoiceGrid
         label={t('booking.duration')}
         options={DURATIONS}
