@@ -136,3 +136,12 @@ test('the slot beside a cancelled block can be tapped', async ({
   await app.getButton('Book 10:00').tap({ position: { x: 280, y: 10 } });
   await app.expectButton('Start time: 10:00');
 });
+
+test('a line marks the current time', async ({ launchSignedIn }) => {
+  const app = await launchSignedIn({ now: parseTokyoTime('2027-01-07T12:05') });
+  const { y } = await app.page.getByTestId('now-line').boundingBox();
+  expect(y).toBeGreaterThan(
+    (await app.getButton('Book 12:00').boundingBox()).y,
+  );
+  expect(y).toBeLessThan((await app.getButton('Book 12:15').boundingBox()).y);
+});
