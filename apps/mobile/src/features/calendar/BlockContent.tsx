@@ -62,7 +62,7 @@ export function DayBlockContent({ block, time }: Props): ReactNode {
         >
           {time}
         </AppText>
-        {lineCount >= 2 && laneCount === 1 && (
+        {lineCount >= 2 && laneCount <= 2 && (
           <AppText
             variant="tag"
             color={tone.text}

@@ -23,7 +23,8 @@ export const BookingBlock = memo(function BookingBlock({
   const formats = useFormats();
   const { booking, clientName, pendingSync, from, to, lane, laneCount } = block;
   const { tone } = STATUS_STYLES[booking.status];
-  const time = formats.formatTimeSpan(spanOf(booking));
+  const span = spanOf(booking);
+  const time = formats.formatTimeSpan(span);
   const label = [
     time,
     clientName,
@@ -57,7 +58,10 @@ export const BookingBlock = memo(function BookingBlock({
           },
         ]}
       >
-        <Content block={block} time={time} />
+        <Content
+          block={block}
+          time={laneCount > 1 ? formats.formatTime(span.start) : time}
+        />
       </View>
     </Tappable>
   );
