@@ -19,6 +19,8 @@ const PATTERNS = {
     visit: 'M/d',
     oldVisit: 'y/M/d',
     halfDayTime: 'aK:mm',
+    // 午前10時 is too wide for the timeline's gutter.
+    halfDayHour: 'H時',
   },
   en: {
     locale: enUS,
@@ -30,6 +32,7 @@ const PATTERNS = {
     visit: 'MMM d',
     oldVisit: 'MMM y',
     halfDayTime: 'h:mm a',
+    halfDayHour: 'h a',
   },
 };
 
@@ -76,7 +79,9 @@ export function createFormats(language: Locale, uses24Hours: boolean): Formats {
     formatWeekday: createFormatter('E'),
     formatTime,
     formatHour: (hour) =>
-      uses24Hours ? `${hour}:00` : format(toTimeOfDay(hour * 60), 'h a'),
+      uses24Hours
+        ? `${hour}:00`
+        : format(toTimeOfDay(hour * 60), patterns.halfDayHour),
     formatMinuteOfDay: (minute) => formatTime(toTimeOfDay(minute)),
     formatTimeSpan: ({ start, end }) =>
       `${formatTime(start)}–${formatTime(end)}`,

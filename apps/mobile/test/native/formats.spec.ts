@@ -15,3 +15,10 @@ test.each([
 ])('a 12-hour time in %s is %s', (locale, expected) => {
   expect(createFormats(locale, false).formatTime(date)).toBe(expected);
 });
+
+test.each([
+  ['ja', '14時'],
+  ['en', '2 PM'],
+])('a 12-hour label in %s is %s', (locale, expected) => {
+  expect(createFormats(locale, false).formatHour(14)).toBe(expected);
+});

@@ -39,7 +39,7 @@ export function TimingFields({ control }: Props): ReactNode {
         <PickerField
           label={t('booking.start')}
           value={formats.formatTime(start)}
-          style={styles.start}
+          style={styles.field}
         >
           {(close) => (
             <StartTimeDialog
@@ -52,7 +52,7 @@ export function TimingFields({ control }: Props): ReactNode {
         <PickerField
           label={t('booking.duration')}
           value={describeDuration(t, duration.value)}
-          style={styles.duration}
+          style={styles.field}
         >
           {(close) => (
             <DurationDialog
@@ -69,6 +69,5 @@ export function TimingFields({ control }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
-  start: { flex: 6 },
-  duration: { flex: 7 },
+  field: { flex: 1 },
 });
