@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { signUp } from '../../apps/api/test/support/apiClient.ts';
 import { expect, parseTokyoTime, test } from '../support/fixtures.ts';

@@ -1,6 +1,6 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+import expoPreset from 'jest-expo/jest-preset.js';
 
-module.exports = {
+export default {
   // The first run compiles React Native.
   testTimeout: 180_000,
   projects: ['ios', 'android'].map((platform) => ({
@@ -9,7 +9,7 @@ module.exports = {
     roots: ['<rootDir>/test/native'],
     setupFiles: ['<rootDir>/test/native/support/nativeMocks.ts'],
     // FlashList ships untranspiled ES modules.
-    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('|expo|', '|expo|@shopify|'),
     ),
   })),
