@@ -21,11 +21,9 @@ test('a birthday in the current month has a badge', () =>
 test('February 29 is saved without a year', async ({ account }) => {
   await pickBirthday('Feb', '29');
   await app.saveForm();
-  await expect
-    .poll(account.pullPage)
-    .toMatchObject({
-      clients: [{ birthYear: null, birthMonth: 2, birthDay: 29 }],
-    });
+  await expect.poll(account.pullPage).toMatchObject({
+    clients: [{ birthYear: null, birthMonth: 2, birthDay: 29 }],
+  });
 });
 
 test('1975 is reached through its decade', async () => {

@@ -30,13 +30,11 @@ test('deleteTempFile leaves a file outside the cache', () => {
 });
 
 test('an upload is a multipart request with the bearer token', async () => {
-  const upload = jest
-    .spyOn(File.prototype, 'upload')
-    .mockResolvedValue({
-      status: 201,
-      headers: { 'X-Server-Time': '2027-01-07T00:00:00.000Z' },
-      body: '{}',
-    });
+  const upload = jest.spyOn(File.prototype, 'upload').mockResolvedValue({
+    status: 201,
+    headers: { 'X-Server-Time': '2027-01-07T00:00:00.000Z' },
+    body: '{}',
+  });
   await uploadFile();
   expect(upload).toHaveBeenCalledWith(
     'https://api.example.test/media',
