@@ -2,8 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { Photo, PhotoBody, RowIdentity } from '@tsuyanote/shared';
 import { and, eq, or } from 'drizzle-orm';
 
+import { assertRowExists } from '../database/assert-row-exists.ts';
 import { OwnerLock, type OwnerWrite } from '../database/owner-lock.ts';
-import { ownedRow, sentColumns } from '../database/queries.ts';
+import { sentColumns } from '../database/queries.ts';
 import { bookings, photos } from '../database/salon.tables.ts';
 import { ApiError } from '../http/api-error.ts';
 import { MediaService } from '../media/media.service.ts';
@@ -53,11 +54,7 @@ export class PhotosService {
     if (stored && stored.updatedAt >= updatedAt)
       return { photo: stored, replaced: [] };
     await assertNotDeleted(write, { type: 'photo', id });
-    const parents = await tx.$count(
-      bookings,
-      ownedRow(bookings, ownerId, bookingId),
-    );
-    if (parents === 0) throw new ApiError('not_found');
+    await assertRowExists(write, bookings, bookingId);
     const file = await this.media.describe(write, incoming.fileId);
     if (!file) throw new ApiError('file_missing');
     if (occupant && occupant.updatedAt >= updatedAt)
