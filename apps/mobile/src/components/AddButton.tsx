@@ -12,11 +12,7 @@ type Props = { label: string; onPress: () => void };
 
 export function AddButton({ label, onPress }: Props): ReactNode {
   return (
-    <Tappable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={styles.button}
-    >
+    <Tappable aria-label={label} onPress={onPress} style={styles.button}>
       <Icon name="add" size={28} />
     </Tappable>
   );

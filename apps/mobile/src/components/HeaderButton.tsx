@@ -9,7 +9,7 @@ type Props = { label: string; onPress: () => void };
 
 export function HeaderButton({ label, onPress }: Props): ReactNode {
   return (
-    <Tappable onPress={() => onPress()} style={styles.target}>
+    <Tappable onPress={onPress} style={styles.target}>
       <View style={styles.pill}>
         <AppText
           variant="label"

@@ -14,11 +14,7 @@ type Props = {
 
 export function IconButton({ icon, label, onPress, color }: Props): ReactNode {
   return (
-    <Tappable
-      aria-label={label}
-      onPress={() => onPress()}
-      style={styles.target}
-    >
+    <Tappable aria-label={label} onPress={onPress} style={styles.target}>
       <Icon name={icon} size={22} color={color} />
     </Tappable>
   );

@@ -47,7 +47,7 @@ export function PillButton({
   const isLink = variant === 'link' || variant === 'dangerLink';
   return (
     <Tappable
-      onPress={() => onPress()}
+      onPress={onPress}
       disabled={busy || disabled}
       aria-busy={busy}
       style={[styles.pill, surface]}

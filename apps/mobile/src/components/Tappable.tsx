@@ -7,14 +7,19 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+type Props = Omit<PressableProps, 'style' | 'onPress'> & {
+  style?: StyleProp<ViewStyle>;
+  /** Called without the press event, so it may have optional parameters. */
+  onPress: () => void;
+};
 
 /** A Pressable with a button role and pressed feedback. */
-export function Tappable({ style, ...pressable }: Props): ReactNode {
+export function Tappable({ style, onPress, ...pressable }: Props): ReactNode {
   return (
     <Pressable
       role="button"
       {...pressable}
+      onPress={() => onPress()}
       style={({ pressed }) => [
         style,
         (pressed || pressable.disabled) && styles.dimmed,

@@ -33,7 +33,7 @@ export function ClientSummary({ client, pendingSync }: Props): ReactNode {
         <Tappable
           role="link"
           aria-label={t('client.call', { phone })}
-          onPress={() => call.run()}
+          onPress={call.run}
         >
           <Row style={styles.line}>
             <Icon name="call-outline" />

@@ -45,7 +45,7 @@ export function CameraScreen({ bookingId, kind }: PhotoSlot): ReactNode {
       <Tappable
         aria-label={t('photo.shutter')}
         disabled={cameraState !== 'ready' || capture.busy}
-        onPress={() => capture.run()}
+        onPress={capture.run}
         style={styles.shutter}
       >
         {capture.busy && <ActivityIndicator color={colors.wine} aria-hidden />}

@@ -98,7 +98,7 @@ export function PhotoSlotView(slot: PhotoSlot): ReactNode {
           </Tappable>
           <Tappable
             aria-label={t('photo.removeFrom', labelParams)}
-            onPress={() => removal.run()}
+            onPress={removal.run}
             style={styles.action}
           >
             <AppText variant="label" color={colors.danger}>
