@@ -1,5 +1,10 @@
 import { convertBatch } from './convertBatch.ts';
-import { getKanaForms, getLaterKanaForms, getVowel } from './kanaChart.ts';
+import {
+  getKanaForms,
+  getLaterKanaForms,
+  getVowel,
+  SMALL_KANA,
+} from './kanaChart.ts';
 import { foldKana } from './looseKey.ts';
 import { keepShortestPrefixes, parseRomaji } from './romaji.ts';
 import {
@@ -33,6 +38,8 @@ const HOMOPHONE_PAIRS: Record<string, string> = {
 /** A romaji syllable, a consonant cluster without a vowel, or any other single character. */
 const SYLLABLES = /[b-df-hj-np-tv-z]*[aiueo]|[a-z][b-df-hj-np-tv-z]*|[^]/g;
 
+const FOLDED_INITIAL = new RegExp(`^[ヲヰヱ${SMALL_KANA}]`);
+
 type SyllableContext = {
   /** The characters that lengthen the preceding vowel. */
   extenders: string;
@@ -64,10 +71,7 @@ function listFoldedParses(
   // Folding must not widen a leading consonant: `w` (ヲ) is not オ, and `k` (ッカ) is not ツカ.
   return keepShortestPrefixes(
     isFirst
-      ? folded.filter(
-          (_, index) =>
-            !/^[ヲヰヱァィゥェォッャュョヮヵヶ]/.test(parses[index]),
-        )
+      ? folded.filter((_, index) => !FOLDED_INITIAL.test(parses[index]))
       : folded,
   );
 }

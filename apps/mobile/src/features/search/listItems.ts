@@ -3,6 +3,7 @@ import type {
   MatchKind,
   Searchable,
   Section,
+  SectionStart,
 } from '@tsuyanote/shared';
 
 export type Heading = { heading: Section | 'similar' | 'phone' };
@@ -14,7 +15,7 @@ export function isHeading(item: ListItem): item is Heading {
 
 export function groupBySection(
   matches: readonly ClientMatch<Searchable>[],
-  sections: readonly { section: Section; start: number }[],
+  sections: readonly SectionStart[],
 ): ListItem[] {
   return sections.flatMap(({ section, start }, index): ListItem[] => [
     { heading: section },
