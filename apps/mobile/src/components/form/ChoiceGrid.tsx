@@ -5,13 +5,6 @@ import { colors, GRID_FONT_SCALE, radius, sizes } from '../../theme';
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
 
-export function createRange(first: number, last: number, step = 1): number[] {
-  return Array.from(
-    { length: Math.floor((last - first) / step) + 1 },
-    (_, index) => first + index * step,
-  );
-}
-
 type Props = {
   label: string;
   options: readonly number[];

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../components/Dialog';
-import { ChoiceGrid, createRange } from '../../components/form/ChoiceGrid';
+import { createRange } from '../../components/createRange';
+import { ChoiceGrid } from '../../components/form/ChoiceGrid';
 import { describeDuration } from '../../i18n/messages';
 
 const DURATIONS = createRange(

@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../components/Dialog';
-import { ChoiceGrid, createRange } from '../../components/form/ChoiceGrid';
+import { createRange } from '../../components/createRange';
+import { ChoiceGrid } from '../../components/form/ChoiceGrid';
 import { PillButton } from '../../components/PillButton';
 import { useFormats } from '../../i18n/useFormats';
 

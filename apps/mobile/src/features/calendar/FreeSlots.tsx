@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { createRange } from '../../components/form/ChoiceGrid';
+import { createRange } from '../../components/createRange';
 import { useFormats } from '../../i18n/useFormats';
 import { colors, tones } from '../../theme';
 import type { Hours } from './dayLayout';

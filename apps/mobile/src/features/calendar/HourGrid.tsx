@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { createRange } from '../../components/form/ChoiceGrid';
+import { createRange } from '../../components/createRange';
 import { useFormats } from '../../i18n/useFormats';
 import { colors } from '../../theme';
 import type { Hours } from './dayLayout';

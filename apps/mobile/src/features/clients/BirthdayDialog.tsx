@@ -11,7 +11,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Dialog } from '../../components/Dialog';
-import { ChoiceGrid, createRange } from '../../components/form/ChoiceGrid';
+import { createRange } from '../../components/createRange';
+import { ChoiceGrid } from '../../components/form/ChoiceGrid';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { ButtonRow } from '../../components/ButtonRow';

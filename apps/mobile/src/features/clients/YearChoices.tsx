@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGrid, createRange } from '../../components/form/ChoiceGrid';
+import { createRange } from '../../components/createRange';
+import { ChoiceGrid } from '../../components/form/ChoiceGrid';
 import { PillButton } from '../../components/PillButton';
 
 const DEFAULT_AGE = 30;
