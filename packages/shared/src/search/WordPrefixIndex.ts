@@ -39,7 +39,7 @@ function groupByInitial(
   return buckets;
 }
 
-/** MultiMap words by first character, so that a pattern scans only the buckets it can match. */
+/** Groups words by first character, so that a pattern scans only the buckets it can match. */
 export class WordPrefixIndex {
   private readonly buckets = new Map<string, Bucket<JoinedText>>();
 

@@ -10,7 +10,7 @@ import { colors, spacing } from '../../theme';
 
 type Props = { children: ReactNode };
 
-/** Shows progress until the first sync completes, because partial data would variant like free slots. */
+/** Shows progress until the first sync completes, because partial data would look like free slots. */
 export function FirstSyncGate({ children }: Props): ReactNode {
   const { t } = useTranslation();
   const { syncNow } = useLocalStore();
